@@ -1,0 +1,9 @@
+packages:
+  - apps/*
+  - packages/*
+  - infra/*
+  - e2e
+  - scripts
+
+onlyBuiltDependencies:
+  - esbuild
