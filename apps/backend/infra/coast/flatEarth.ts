@@ -1,0 +1,32 @@
+import { RADIANS_PER_DEGREE, wrapDegrees } from "@packages/domain/geo/angles";
+import type { Position } from "@packages/domain/geo/position";
+
+// Over the tens of kilometres that a shore is judged by, the earth's curve is below the map's error.
+
+export const KM_PER_DEGREE = 111.195;
+
+/** How much shorter a degree of longitude is than one of latitude. */
+export function narrowingAt(lat: number): number {
+  return Math.cos(lat * RADIANS_PER_DEGREE);
+}
+
+export function travel(from: Position, bearingDeg: number, km: number): Position {
+  const bearing = bearingDeg * RADIANS_PER_DEGREE;
+  const degrees = km / KM_PER_DEGREE;
+  return {
+    lat: from.lat + degrees * Math.cos(bearing),
+    lon: from.lon + (degrees * Math.sin(bearing)) / narrowingAt(from.lat),
+  };
+}
+
+export function bearingDeg(from: Position, to: Position): number {
+  const east = (to.lon - from.lon) * narrowingAt(from.lat);
+  return wrapDegrees(Math.atan2(east, to.lat - from.lat) / RADIANS_PER_DEGREE);
+}
+
+export function between(from: Position, to: Position, share: number): Position {
+  return {
+    lat: from.lat + (to.lat - from.lat) * share,
+    lon: from.lon + (to.lon - from.lon) * share,
+  };
+}
