@@ -1,10 +1,22 @@
 import { defineConfig } from "vitest/config";
 
+// An embedded database or a browser takes seconds to start on a busy machine.
+const patience = { testTimeout: 60_000, hookTimeout: 120_000 };
+
 export default defineConfig({
   test: {
-    include: ["{apps/backend,packages}/**/*.test.ts"],
-    // An embedded database takes seconds to start on a busy machine.
-    testTimeout: 60_000,
-    hookTimeout: 60_000,
+    projects: [
+      { test: { name: "unit", include: ["{apps/backend,packages}/**/*.test.ts"], ...patience } },
+      { test: { name: "reference", include: ["scripts/reference/*.test.ts"], ...patience } },
+      {
+        test: {
+          name: "e2e",
+          include: ["e2e/*.test.ts"],
+          fileParallelism: false,
+          expect: { poll: { timeout: 10_000 } },
+          ...patience,
+        },
+      },
+    ],
   },
 });
