@@ -7,3 +7,5 @@ packages:
 
 onlyBuiltDependencies:
   - esbuild
+patchedDependencies:
+  jpeg2000@1.1.1: patches/jpeg2000@1.1.1.patch
