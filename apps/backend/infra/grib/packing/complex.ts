@@ -78,10 +78,10 @@ function integersAt(
 ): Float64Array {
   const integers = new Float64Array(ranks.length);
   const view = viewBits(data);
-  const baseWidth = header.unsigned(20);
   // The top one or two codes of each width may stand for "missing".
   const missingCodes = header.unsigned(23);
   if (missingCodes > 2) throw damaged("the coding of missing values is unknown");
+  const lastBase = 2 ** header.unsigned(20) - 1 - missingCodes;
 
   let slot = 0;
   let rank = 0;
@@ -95,39 +95,37 @@ function integersAt(
     const width = widths[group] ?? 0;
     const end = rank + (lengths[group] ?? 0);
     const offset = (base + minimum) | 0;
+    const mask = (1 << width) - 1;
+    // A group of no width is all there, or all missing, as its base says.
+    const lastCode = width > 0 ? (-1 >>> (32 - width)) - missingCodes : base > lastBase ? -1 : 0;
 
-    if (
-      end <= (ranks[slot] ?? 0) &&
-      seeded === order &&
-      missingCodes === 0 &&
-      width <= NARROW_BITS
-    ) {
-      // Nothing in this group is wanted or special, so only the sums have to move on.
-      const mask = (1 << width) - 1;
-      for (; rank < end; rank++, bit += width) {
-        const code = (view.getInt32(bit >>> 3) >> (32 - width - (bit & 7))) & mask;
-        slope = (slope + offset + code) | 0;
-        level = (level + slope) | 0;
-      }
-      continue;
-    }
-
-    const firstMissing = 2 ** (width || baseWidth) - missingCodes;
-    for (; rank < end; rank++, bit += width) {
-      const code = bitsAt(view, bit, width);
-      let value = Number.NaN;
-      if ((width === 0 ? base : code) < firstMissing) {
-        if (seeded < order) {
-          value = seeds[seeded++] ?? 0;
-          slope = (value - level) | 0;
-          level = value | 0;
-        } else {
+    while (rank < end && slot < ranks.length) {
+      if (seeded === order && width <= NARROW_BITS) {
+        // Up to the next wanted rank, only the sums have to move on.
+        const stop = Math.min(end, ranks[slot] ?? 0);
+        for (; rank < stop; rank++, bit += width) {
+          const code = (view.getInt32(bit >>> 3) >> (32 - width - (bit & 7))) & mask;
+          if (code > lastCode) continue;
           slope = (slope + offset + code) | 0;
           level = (level + slope) | 0;
-          value = order === 0 ? base + code : order === 1 ? slope : level;
         }
+        if (rank === end) break;
+      }
+
+      const code = bitsAt(view, bit, width);
+      let value = Number.NaN;
+      if (code <= lastCode && seeded < order) {
+        value = seeds[seeded++] ?? 0;
+        slope = (value - level) | 0;
+        level = value | 0;
+      } else if (code <= lastCode) {
+        slope = (slope + offset + code) | 0;
+        level = (level + slope) | 0;
+        value = order === 0 ? base + code : order === 1 ? slope : level;
       }
       while (slot < ranks.length && ranks[slot] === rank) integers[slot++] = value;
+      rank++;
+      bit += width;
     }
   }
   return integers;
