@@ -1,0 +1,86 @@
+import { HOUR_MS } from "../time/durations";
+import { isWorthGoing, meritOf } from "../verdict/grade";
+import type { Reason } from "../verdict/reasons";
+import { type Hold, holdFrom } from "./hold";
+import { byLocalDay, type GradedHour, type Outlook, reasonsAt } from "./outlook";
+import { goodWindows, type HourWindow } from "./windows";
+
+/** An hour at a site. */
+export type SiteHour = { outlook: Outlook; hour: GradedHour };
+
+/** Is it worth going now, and if not, when? */
+export type Answer = SiteHour & {
+  /** False when the current hour is not usable, and the answer is for the next one that is. */
+  isNow: boolean;
+  /** Every factor, worst first. */
+  reasons: Reason[];
+  /** Null for a poor or unknown hour. */
+  hold: Hold | null;
+  /** Unless the hour is good: the first later one that is, and its window. */
+  nextGood: (SiteHour & { window: HourWindow }) | null;
+  /** For a poor hour: the first later marginal one, unless a good one comes sooner. */
+  nextMarginal: SiteHour | null;
+  /** How far the search for a better hour could see. */
+  searched: { days: number; untilMs: number };
+};
+
+/** For each hour ahead that is usable anywhere, the site that is best then. */
+function bestByHour(outlooks: readonly Outlook[]): SiteHour[] {
+  const best = new Map<number, SiteHour>();
+  for (const outlook of outlooks) {
+    for (const hour of outlook.ahead) {
+      if (!hour.usable) continue;
+      const rival = best.get(hour.ms);
+      if (!rival || meritOf(hour) > meritOf(rival.hour)) best.set(hour.ms, { outlook, hour });
+    }
+  }
+  return [...best.values()].sort((a, b) => a.hour.ms - b.hour.ms);
+}
+
+/** A day counts while most of its usable hours have a grade; today also when it has none left. */
+function daysWithData(picks: readonly SiteHour[], today: number): number {
+  let days = 0;
+  for (const [day, hours] of byLocalDay(picks.map(({ hour }) => hour))) {
+    const graded = hours.filter(({ value }) => value !== null).length;
+    if (2 * graded <= hours.length) break;
+    days = day - today + 1;
+  }
+  return days;
+}
+
+function withWindow(pick: SiteHour | undefined): Answer["nextGood"] {
+  if (!pick) return null;
+  const window = goodWindows(pick.outlook).find(({ hours }) => hours.includes(pick.hour));
+  return window ? { ...pick, window } : null;
+}
+
+/** Weighs the sites of one activity. Null when none has a usable hour left in the plan. */
+export function answerFor(outlooks: readonly Outlook[]): Answer | null {
+  const picks = bestByHour(outlooks);
+  const chosen = picks[0];
+  if (!chosen) return null;
+  const { outlook, hour } = chosen;
+  const later = picks.slice(1);
+  const good =
+    hour.verdict === "good" ? undefined : later.find((pick) => pick.hour.verdict === "good");
+  const firstBetter = later.find((pick) => isWorthGoing(pick.hour));
+  const lastGraded = picks.filter((pick) => pick.hour.value !== null).at(-1) ?? chosen;
+  return {
+    outlook,
+    hour,
+    isNow: hour.ms <= outlook.nowMs,
+    reasons: reasonsAt(outlook.site, hour),
+    hold: isWorthGoing(hour) ? holdFrom(outlook, hour) : null,
+    nextGood: withWindow(good),
+    nextMarginal: hour.verdict === "poor" && firstBetter !== good ? (firstBetter ?? null) : null,
+    searched: {
+      days: daysWithData(picks, outlook.timeline.clock.dayOf(outlook.nowMs)),
+      untilMs: lastGraded.hour.ms + HOUR_MS,
+    },
+  };
+}
+
+/** The return time: the first later good hour, or for a poor hour without one, the first marginal. */
+export function improvesAt({ nextGood, nextMarginal }: Answer): number | null {
+  return (nextGood ?? nextMarginal)?.hour.ms ?? null;
+}

@@ -1,0 +1,99 @@
+import { HOUR_MS } from "../time/durations";
+import { type Grade, gradeOf, isWorthGoing } from "../verdict/grade";
+import type { GradedHour, Outlook } from "./outlook";
+import { floodsAt } from "./seaLevel";
+import type { Span, TideTurn } from "./timeline";
+
+/** A run of hours: 10, 11, 12 and 13 make 10:00–14:00. */
+export type HourWindow = Span & {
+  /** The local day that it begins in. */
+  day: number;
+  hours: GradedHour[];
+  /** The hours' average. */
+  score: number;
+  verdict: Grade;
+};
+
+export type BeachWindow = HourWindow & { low: TideTurn };
+
+function runsOf(
+  hours: readonly GradedHour[],
+  belongs: (hour: GradedHour) => boolean,
+): GradedHour[][] {
+  const runs: GradedHour[][] = [];
+  let run: GradedHour[] | null = null;
+  for (const hour of hours) {
+    if (!hour.usable || !belongs(hour)) run = null;
+    else if (run) run.push(hour);
+    else {
+      run = [hour];
+      runs.push(run);
+    }
+  }
+  return runs;
+}
+
+/** When the hour stops being of use: at its end, or sooner if the tide covers the beach. */
+export function endOfUse({ site, timeline }: Outlook, hour: GradedHour): number {
+  const floodMs = site.activity === "beach" ? floodsAt(timeline, hour.ms, site.maxTideM) : null;
+  return floodMs ?? hour.ms + HOUR_MS;
+}
+
+function windowOf(outlook: Outlook, hours: GradedHour[]): HourWindow | null {
+  const first = hours[0];
+  const last = hours.at(-1);
+  if (!first || !last) return null;
+  const total = hours.reduce((sum, { value }) => sum + (value ?? 0), 0);
+  const score = Math.round(total / hours.length);
+  const endMs = endOfUse(outlook, last);
+  return {
+    startMs: first.ms,
+    endMs,
+    day: first.conditions.day,
+    hours,
+    score,
+    verdict: gradeOf(score),
+  };
+}
+
+/** The runs of good, usable hours from now on. */
+export function goodWindows(outlook: Outlook): HourWindow[] {
+  return runsOf(outlook.ahead, ({ verdict }) => verdict === "good").flatMap(
+    (run) => windowOf(outlook, run) ?? [],
+  );
+}
+
+/** Runs of two or more hours on the sand that hold or touch a low tide, less the hours gone by. */
+export function beachWindows(outlook: Outlook): BeachWindow[] {
+  return runsOf(outlook.hours, isWorthGoing).flatMap((run) => {
+    const low = outlook.timeline.tides.find(
+      ({ type, ms }) =>
+        type === "low" &&
+        run.some((hour) => ms >= hour.ms - HOUR_MS && ms <= hour.ms + 2 * HOUR_MS),
+    );
+    const left = windowOf(
+      outlook,
+      run.filter(({ ms }) => ms + HOUR_MS > outlook.nowMs),
+    );
+    return run.length >= 2 && low && left ? { ...left, low } : [];
+  });
+}
+
+export type BeachDay = { day: number; windows: BeachWindow[]; hourCount: number; score: number };
+
+/** The days that have a window, best first: by window hours × their average score. */
+export function rankBeachDays(outlook: Outlook): BeachDay[] {
+  const windows = beachWindows(outlook);
+  return [...new Set(windows.map(({ day }) => day))]
+    .map((day) => {
+      const ofDay = windows.filter((window) => window.day === day);
+      const hours = ofDay.flatMap((window) => window.hours);
+      const score = windowOf(outlook, hours)?.score ?? 0;
+      return { day, windows: ofDay, hourCount: hours.length, score };
+    })
+    .sort(compareBeachDays);
+}
+
+export function compareBeachDays(a: BeachDay, b: BeachDay): number {
+  return b.hourCount * b.score - a.hourCount * a.score || a.day - b.day;
+}
