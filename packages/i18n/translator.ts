@@ -7,6 +7,7 @@ import { onboarding } from "./locales/en/onboarding";
 import { place } from "./locales/en/place";
 import { push } from "./locales/en/push";
 import { settings } from "./locales/en/settings";
+import { shell } from "./locales/en/shell";
 import { spots } from "./locales/en/spots";
 import { today } from "./locales/en/today";
 import { upgrade } from "./locales/en/upgrade";
@@ -20,6 +21,7 @@ const en = {
   place,
   push,
   settings,
+  shell,
   spots,
   today,
   upgrade,

@@ -1,0 +1,12 @@
+import Constants from "expo-constants";
+import { Platform } from "react-native";
+
+const DEVELOPMENT_PORT = 8787;
+
+export function serverAddress(): string {
+  if (process.env.EXPO_PUBLIC_API_URL) return process.env.EXPO_PUBLIC_API_URL;
+  if (Platform.OS === "web") return window.location.origin;
+  // In development the API runs on the computer that serves the bundle.
+  const metroHost = Constants.expoConfig?.hostUri?.replace(/:\d+$/, "") ?? "localhost";
+  return `http://${metroHost}:${DEVELOPMENT_PORT}`;
+}

@@ -1,0 +1,80 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import { type ReactElement, type ReactNode, useContext } from "react";
+import { useTranslation } from "react-i18next";
+import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { saveFailed } from "../../repositories/deviceStore";
+import { useObserved } from "../../repositories/observable";
+import { usePalette } from "../../theme/usePalette";
+import { Button } from "./Button";
+import { Notice } from "./Notice";
+
+const COLUMN = "w-full max-w-3xl self-center";
+
+type PageFrameProps = {
+  /** Stays above the scrolling content: a `BackHeader`. A `TabHeader` goes in the content. */
+  header?: ReactNode;
+  /** Stays below the scrolling content and above the keyboard: the page's main button. */
+  footer?: ReactNode;
+  /** Pull to refresh. A browser cannot pull, so it gets a button after the content. */
+  refresh?: { refreshing: boolean; onRefresh(): void };
+  children: ReactNode;
+};
+
+/** Every screen's frame: clear of the system bars and the keyboard, scrolling, 12 pt between parts. */
+export function PageFrame({ header, footer, refresh, children }: PageFrameProps): ReactElement {
+  const { t } = useTranslation("shell");
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const unsaved = useObserved(saveFailed);
+  const canPull = Platform.OS !== "web";
+
+  return (
+    <View
+      className="flex-1 bg-page"
+      style={{
+        paddingTop: insets.top,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+        paddingBottom: aboveTabBar ? 0 : insets.bottom,
+      }}
+    >
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        {header && <View className={COLUMN}>{header}</View>}
+        {unsaved && (
+          <View className={`${COLUMN} px-4 py-2`}>
+            <Notice
+              kind="error"
+              message={t("saveFailed")}
+              action={{ label: t("dismiss"), onPress: () => saveFailed.set(false) }}
+            />
+          </View>
+        )}
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerClassName={`${COLUMN} grow gap-3 p-4`}
+          refreshControl={
+            refresh && canPull ? (
+              <RefreshControl {...refresh} tintColor={palette.quiet} />
+            ) : undefined
+          }
+        >
+          {children}
+          {refresh && !canPull && (
+            <Button
+              label={t("refresh")}
+              variant="plain"
+              icon={RefreshCw}
+              busy={refresh.refreshing}
+              onPress={refresh.onRefresh}
+            />
+          )}
+        </ScrollView>
+        {footer && <View className={`${COLUMN} gap-2 px-4 py-3`}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}

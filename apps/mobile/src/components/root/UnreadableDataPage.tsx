@@ -1,0 +1,28 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { saveFailed, setAside, type UnreadableStore } from "../../repositories/deviceStore";
+import { AppText } from "../common/AppText";
+import { Button } from "../common/Button";
+import { PageFrame } from "../common/PageFrame";
+
+type UnreadableDataPageProps = { store: UnreadableStore; onRetry(): void };
+
+export function UnreadableDataPage({ store, onRetry }: UnreadableDataPageProps): ReactElement {
+  const { t } = useTranslation("shell");
+  return (
+    <PageFrame>
+      <AppText role="heading" variant="title">
+        {t("unreadable.title")}
+      </AppText>
+      <AppText>{t(`unreadable.${store.cause}`, { name: store.key })}</AppText>
+      <AppText tone="quiet">{t("unreadable.choice")}</AppText>
+      <Button label={t("tryAgain")} onPress={onRetry} />
+      <Button
+        label={t("unreadable.setAside")}
+        variant="danger"
+        onPress={() => setAside(store).then(onRetry, () => saveFailed.set(true))}
+      />
+    </PageFrame>
+  );
+}

@@ -1,0 +1,60 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactElement } from "react";
+
+import { ACTIVITIES } from "@packages/domain/activity/activity";
+
+import { useAlertUpkeep } from "../alerts/useAlertUpkeep";
+import { ActivityPage } from "../components/activity/ActivityPage";
+import { AlertsPage } from "../components/alerts/AlertsPage";
+import { SpotDetailPage } from "../components/spotDetail/SpotDetailPage";
+import { TodayPage } from "../components/today/TodayPage";
+import { useForecastUpkeep } from "../forecast/useForecastUpkeep";
+import { usePalette } from "../theme/usePalette";
+import { browserPaths } from "./browserPaths";
+import { navigationRef, type StackRoutes, type TabRoutes } from "./routes";
+import { TabBar } from "./TabBar";
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+function Tabs(): ReactElement {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(bar) => <TabBar {...bar} />}>
+      <Tab.Screen name="today" component={TodayPage} />
+      {ACTIVITIES.map((activity) => (
+        <Tab.Screen key={activity} name={activity}>
+          {() => <ActivityPage activity={activity} />}
+        </Tab.Screen>
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+/** Draws nothing, so that what these hooks watch does not redraw the screens. */
+function Upkeep(): null {
+  useForecastUpkeep();
+  useAlertUpkeep();
+  return null;
+}
+
+/** Everything behind onboarding. */
+export function Screens(): ReactElement {
+  const palette = usePalette();
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={browserPaths}
+      documentTitle={{ enabled: false }}
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.page } }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="SpotDetail" component={SpotDetailPage} />
+        <Stack.Screen name="Alerts" component={AlertsPage} />
+      </Stack.Navigator>
+      <Upkeep />
+    </NavigationContainer>
+  );
+}
