@@ -1,0 +1,34 @@
+import { existsSync } from "node:fs";
+import { fileURLToPath } from "node:url";
+
+import { serveStatic } from "@hono/node-server/serve-static";
+import { Hono } from "hono";
+import { compress } from "hono/compress";
+
+import { Refusal } from "../../lib/refusal";
+
+const WEB_BUILD = fileURLToPath(new URL("../../../mobile/dist", import.meta.url));
+
+/** Expo puts a hash of the content in such a file's name. */
+const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
+
+/** The app's web build. */
+export function createWebRoute(root: string = WEB_BUILD): Hono {
+  if (!existsSync(root)) {
+    return new Hono().get("/", () => {
+      throw new Refusal("The web app is not built. Run `npm start`.", { status: 404 });
+    });
+  }
+  return new Hono().get(
+    "/*",
+    compress(),
+    serveStatic({
+      root,
+      allowPercentInPath: true,
+      onFound(path, c) {
+        const forever = "public, max-age=31536000, immutable";
+        c.header("Cache-Control", HASHED_NAME.test(path) ? forever : "no-cache");
+      },
+    }),
+  );
+}
