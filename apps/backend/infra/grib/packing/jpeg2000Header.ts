@@ -1,7 +1,6 @@
 import { damaged, GribError } from "../gribError";
 
 const START_AND_SIZE = 0xff4fff51;
-const SIZE = 0xff51;
 const CODING_STYLE = 0xff52;
 const TILE_START = 0xff90;
 const DATA_START = 0xff93;
@@ -25,17 +24,21 @@ export function checkCodestream(data: Buffer, count: number): Image {
   if (data.length < 45 || data.readUInt32BE(0) !== START_AND_SIZE) throw broken();
   const image = readSize(data.subarray(2), count);
 
-  for (let start = 2; start + 14 <= data.length; start += 2 + data.readUInt16BE(start + 2)) {
-    const segment = data.subarray(start);
+  let segment = nextSegment(data.subarray(2));
+  for (; segment.readUInt16BE(0) !== DATA_START; segment = nextSegment(segment)) {
     const marker = segment.readUInt16BE(0);
     if (marker === CODING_STYLE) checkCodingStyle(segment);
     else if (marker === TILE_START) checkTileLength(segment);
-    else if (marker !== DATA_START && !HARMLESS.has(marker) && !(marker === SIZE && start === 2)) {
-      throw unsupported(`marker ${marker.toString(16)}`);
-    }
-    if (marker === DATA_START) break;
+    else if (!HARMLESS.has(marker)) throw unsupported(`marker ${marker.toString(16)}`);
   }
   return image;
+}
+
+/** A segment runs from its marker to the end of the data. */
+function nextSegment(segment: Buffer): Buffer {
+  const next = segment.subarray(2 + segment.readUInt16BE(2));
+  if (next.length < 4) throw broken();
+  return next;
 }
 
 function readSize(segment: Buffer, count: number): Image {
@@ -55,6 +58,7 @@ function readSize(segment: Buffer, count: number): Image {
 }
 
 function checkCodingStyle(segment: Buffer): void {
+  if (segment.length < 14) throw broken();
   const hasPrecincts = (segment.readUInt8(4) & 1) === 1;
   const isLayered = segment.readUInt8(5) > 1 || segment.readUInt16BE(6) !== 1;
   if (hasPrecincts || isLayered) throw unsupported("precincts or layers");
@@ -67,7 +71,7 @@ function checkCodingStyle(segment: Buffer): void {
 
 /** Only the two bytes of the end mark may follow, so that no unchecked header does. */
 function checkTileLength(segment: Buffer): void {
-  if (segment.readUInt32BE(6) !== segment.length - 2) throw broken();
+  if (segment.length < 12 || segment.readUInt32BE(6) !== segment.length - 2) throw broken();
 }
 
 function broken(): GribError {

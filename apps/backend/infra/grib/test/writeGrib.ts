@@ -7,11 +7,15 @@ export type FieldToWrite = Pick<GribField, "code" | "runAtMs" | "endMs" | "grid"
   Partial<Pick<GribField, "centre" | "levelType" | "level" | "startMs" | "statistic">> & {
     /** One per node, or a function of the node's place. NaN is left out under a bitmap. */
     values: ArrayLike<number> | ((lat: number, lon: number) => number);
+    pack?: Packer;
   };
+
+/** Makes sections 5 and 7 from the values that are present. */
+export type Packer = (values: number[]) => [header: Buffer, data: Buffer];
 
 const VALUE_BYTES = 3;
 
-/** One GRIB2 message per field, in simple packing. Values keep about seven digits of their range. */
+/** One GRIB2 message per field; by default in simple packing, to seven digits of the values' range. */
 export function writeGrib(...fields: FieldToWrite[]): Buffer {
   return Buffer.concat(fields.map((field) => gribMessage(field.code, gribSections(field))));
 }
@@ -20,11 +24,14 @@ export function writeGrib(...fields: FieldToWrite[]): Buffer {
 export function gribSections(field: FieldToWrite): Buffer[] {
   const values = nodeValues(field);
   const present = values.filter((value) => !Number.isNaN(value));
+  const [header, data] = (field.pack ?? packSimple)(present);
   return [
     gribSection(1, int(field.centre ?? 7, 2), [0, 0, 2, 1, 1], date(field.runAtMs), [0, 1]),
     gridSection(field.grid),
     productSection(field),
-    ...valueSections(values, present),
+    header,
+    present.length < values.length ? bitmapSection(values) : gribSection(6, [255]),
+    data,
   ];
 }
 
@@ -43,6 +50,12 @@ export function gribSection(number: number, ...parts: (number[] | Buffer)[]): Bu
 export function int(value: number, size: number): Buffer {
   const bytes = Buffer.alloc(size);
   bytes.writeUIntBE(Math.abs(value) + (value < 0 ? 2 ** (8 * size - 1) : 0), 0, size);
+  return bytes;
+}
+
+export function float(value: number): Buffer {
+  const bytes = Buffer.alloc(4);
+  bytes.writeFloatBE(value);
   return bytes;
 }
 
@@ -76,7 +89,7 @@ function gridSection({ columns, rows, firstLat, firstLon, latStep, lonStep }: La
   );
 }
 
-function productSection(field: FieldToWrite): Buffer {
+export function productSection(field: Omit<FieldToWrite, "grid" | "values">): Buffer {
   const { runAtMs, endMs, startMs = endMs, statistic = "instant", level = 0 } = field;
   const minutes = (ms: number): number[] => [0, ...int(ms / MINUTE_MS, 4)];
   const span =
@@ -98,28 +111,24 @@ function productSection(field: FieldToWrite): Buffer {
   );
 }
 
-function valueSections(values: number[], present: number[]): Buffer[] {
-  const lowest = present.reduce((a, b) => Math.min(a, b), present[0] ?? 0);
-  const range = present.reduce((a, b) => Math.max(a, b), lowest) - lowest;
-  const reference = Buffer.alloc(4);
-  reference.writeFloatBE(lowest);
-  const exponent = range > 0 ? Math.ceil(Math.log2(range)) - (8 * VALUE_BYTES - 1) : 0;
-  const data = Buffer.alloc(range > 0 ? present.length * VALUE_BYTES : 0);
+function bitmapSection(values: number[]): Buffer {
+  const bits = Buffer.alloc(Math.ceil(values.length / 8));
+  values.forEach((value, index) => {
+    if (!Number.isNaN(value)) bits[index >> 3] = (bits[index >> 3] ?? 0) | (0x80 >> (index & 7));
+  });
+  return gribSection(6, [0], bits);
+}
+
+function packSimple(values: number[]): ReturnType<Packer> {
+  const lowest = values.reduce((a, b) => Math.min(a, b), values[0] ?? 0);
+  const range = values.reduce((a, b) => Math.max(a, b), lowest) - lowest;
+  const width = range > 0 ? 8 * VALUE_BYTES : 0;
+  const exponent = range > 0 ? Math.ceil(Math.log2(range)) - (width - 1) : 0;
+  const data = Buffer.alloc((values.length * width) / 8);
   for (let rank = 0; rank * VALUE_BYTES < data.length; rank++) {
-    const packed = Math.round(((present[rank] ?? 0) - lowest) / 2 ** exponent);
+    const packed = Math.round(((values[rank] ?? 0) - lowest) / 2 ** exponent);
     data.writeUIntBE(packed, rank * VALUE_BYTES, VALUE_BYTES);
   }
-
-  const bitmap = Buffer.alloc(Math.ceil(values.length / 8));
-  values.forEach((value, index) => {
-    if (!Number.isNaN(value))
-      bitmap[index >> 3] = (bitmap[index >> 3] ?? 0) | (0x80 >> (index & 7));
-  });
-
-  const width = range > 0 ? 8 * VALUE_BYTES : 0;
-  return [
-    gribSection(5, int(present.length, 4), [0, 0], reference, int(exponent, 2), [0, 0, width, 0]),
-    present.length < values.length ? gribSection(6, [0], bitmap) : gribSection(6, [255]),
-    gribSection(7, data),
-  ];
+  const scale = [...float(lowest), ...int(exponent, 2), 0, 0];
+  return [gribSection(5, int(values.length, 4), [0, 0], scale, [width, 0]), gribSection(7, data)];
 }
