@@ -84,7 +84,5 @@ export type Requirement = {
 
 /** 0 at `zeroAt`, 1 at `oneAt`, straight between them and level beyond. */
 export function ramp(value: number, zeroAt: number, oneAt: number): number {
-  const share = (value - zeroAt) / (oneAt - zeroAt);
-  if (share <= 0) return 0;
-  return share < 1 ? share : 1;
+  return Math.max(0, Math.min(1, (value - zeroAt) / (oneAt - zeroAt)));
 }
