@@ -57,7 +57,7 @@ function holdPhrases(hold: Hold, answer: Answer): Phrase[] {
       const change = say(`cause.${reason.cause}.comes`);
       return reason.standing === "unsafe"
         ? [until, { text: say("hold.thenUnsafe", { hazard: change }), stress: "hazard" }]
-        : [until, { text: say("hold.then", { change }) }];
+        : [until, { text: say("hold.thenChange", { change }) }];
     }
   }
 }

@@ -94,7 +94,7 @@ export const verdict = {
     allDay: "All day",
     until: "Until {{time}}",
     untilDusk: "Until dusk",
-    then: ", then {{change}}",
+    thenChange: ", then {{change}}",
     thenUnsafe: ", then unsafe: {{hazard}}",
     thenNoReading: ", then no {{reading}}",
     thenNoData: ", where the forecast ends",
