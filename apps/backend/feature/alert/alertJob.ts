@@ -1,0 +1,138 @@
+import { setImmediate as yieldToRequests } from "node:timers/promises";
+
+import { Cron } from "croner";
+import { LRUCache } from "lru-cache";
+import pLimit from "p-limit";
+
+import { ALERT_DAYS, type OutlookSource } from "@packages/domain/alert/findings";
+import type { PushMessage } from "@packages/domain/alert/pushMessage";
+import type { Forecast } from "@packages/domain/forecast/forecast";
+import type { Position } from "@packages/domain/geo/position";
+import { gradeSite } from "@packages/domain/outlook/outlook";
+import { buildTimeline, type Timeline } from "@packages/domain/outlook/timeline";
+import { HOUR_MS, MINUTE_MS } from "@packages/domain/time/durations";
+
+import type { Database } from "../../infra/database/database";
+import type { Now } from "../../lib/clock";
+import { describeError } from "../../lib/describeError";
+import type { Log } from "../../lib/log";
+import {
+  addPushes,
+  type Queue,
+  recordNewSends,
+  requeueAll,
+  reschedule,
+  takeDueDevices,
+} from "./alertQueue";
+import { checkDevice, type DeviceCheck, type WantedSend } from "./checkDevice";
+import { removeExpiredPushes } from "./pushRepository";
+import { wordPush } from "./wordPush";
+
+type AlertJobDeps = {
+  database: Database;
+  forecastAt(point: Position, spotId: string): Forecast;
+  now: Now;
+  log: Log;
+};
+
+export type AlertJob = {
+  /** Checks every device, and from then on each one as it falls due. */
+  start(): void;
+  /** Waits for the batch in hand. What is still due stays in the queue. */
+  stop(): Promise<void>;
+  /** Asks for a pass soon. */
+  wake(): void;
+  /** Works until no device is due. */
+  runPass(): Promise<void>;
+};
+
+const EVERY_15_SECONDS = "*/15 * * * * *";
+const TIMELINES_KEPT = 5000;
+/** A timeline is for one local day, and every zone's midnight falls on a quarter hour. */
+const TIMELINE_LIFE_MS = 15 * MINUTE_MS;
+
+/** The spots that qualify together share one push per kind. */
+function pushesFor(sends: readonly WantedSend[]): { deviceId: number; message: PushMessage }[] {
+  const groups = new Map<string, [WantedSend, ...WantedSend[]]>();
+  for (const send of sends) {
+    const key = `${send.deviceId} ${send.kind}`;
+    groups.set(key, [...(groups.get(key) ?? []), send]);
+  }
+  return [...groups.values()].map(([{ deviceId, finding, units }, ...others]) => ({
+    deviceId,
+    message: wordPush([finding, ...others.map((other) => other.finding)], units),
+  }));
+}
+
+export function createAlertJob({ database, forecastAt, now, log }: AlertJobDeps): AlertJob {
+  const oneAtATime = pLimit(1);
+  const timelines = new LRUCache<string, Timeline>({ max: TIMELINES_KEPT });
+  let ticker: Cron | null = null;
+  let isStopped = false;
+  let owesFullCheck = false;
+
+  function outlooksAt(nowMs: number): OutlookSource {
+    return (site) => {
+      const key = `${site.lat} ${site.lon} ${Math.floor(nowMs / TIMELINE_LIFE_MS)}`;
+      const timeline =
+        timelines.get(key) ?? buildTimeline(forecastAt(site, site.id), nowMs, ALERT_DAYS);
+      timelines.set(key, timeline);
+      return gradeSite(site, timeline, nowMs);
+    };
+  }
+
+  /** One transaction, so a server that dies in it leaves the whole batch due and nothing sent. */
+  function runBatch(queue: Queue): Promise<boolean> {
+    return database.transaction(async (transaction) => {
+      const nowMs = now();
+      const checks: DeviceCheck[] = [];
+      for (const device of await takeDueDevices(transaction, queue, nowMs)) {
+        try {
+          checks.push(checkDevice(device, queue, outlooksAt(nowMs), nowMs));
+        } catch (error) {
+          log.warn(`Alerts skipped device ${device.deviceId}: ${describeError(error)}`);
+          checks.push({ deviceId: device.deviceId, wanted: [], nextAtMs: nowMs + HOUR_MS });
+        }
+        await yieldToRequests();
+      }
+      const wanted = checks.flatMap((check) => check.wanted);
+      const sends = await recordNewSends(transaction, wanted, nowMs);
+      await addPushes(transaction, pushesFor(sends), nowMs);
+      await reschedule(transaction, queue, checks);
+      return checks.length > 0;
+    });
+  }
+
+  async function drain(): Promise<void> {
+    if (owesFullCheck) await requeueAll(database, now());
+    owesFullCheck = false;
+    try {
+      // Digests go first, so that the hour's alerts never make one late.
+      while (!isStopped && ((await runBatch("digestDueAt")) || (await runBatch("alertsDueAt"))));
+    } finally {
+      timelines.clear();
+    }
+    await removeExpiredPushes(database, now());
+  }
+
+  function wake(): void {
+    if (ticker === null || oneAtATime.pendingCount > 0) return;
+    oneAtATime(drain).catch((error) => log.error(`Alerts failed: ${describeError(error)}`));
+  }
+
+  return {
+    wake,
+    runPass: () => oneAtATime(drain),
+    start() {
+      owesFullCheck = true;
+      ticker = new Cron(EVERY_15_SECONDS, wake);
+      wake();
+    },
+    async stop() {
+      isStopped = true;
+      ticker?.stop();
+      ticker = null;
+      await oneAtATime(() => {});
+    },
+  };
+}

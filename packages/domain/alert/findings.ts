@@ -1,0 +1,105 @@
+import { isRunStale } from "../forecast/freshness";
+import { dayScores } from "../outlook/dayScores";
+import type { GradedHour, Outlook } from "../outlook/outlook";
+import { beachWindows, type HourWindow } from "../outlook/windows";
+import type { Site } from "../spot/site";
+import { DAY_MS } from "../time/durations";
+import { meritOf } from "../verdict/grade";
+import { type Visibility, visibilityOf } from "../verdict/rules/dive";
+import type { AlertPrefs } from "./alertPrefs";
+import { type AlertKind, enabledAlerts, WATCHED_ACTIVITY } from "./alertSettings";
+
+/** Enough to hold the next 24 h, even late on the eve of a 23-hour day. */
+export const ALERT_DAYS = 3;
+
+/** From then on, a digest looks to tomorrow. */
+const EVENING_FROM_MINUTE = 18 * 60;
+
+type News =
+  | { kind: "swell"; from: GradedHour; peakM: number; unsafeHour: GradedHour | null }
+  | { kind: "visibility"; from: GradedHour; visibility: Visibility }
+  | { kind: "beach"; window: HourWindow }
+  /** The hour that sets the day's score. */
+  | { kind: "digest"; hour: GradedHour };
+
+/** Something at a site that is worth a push. */
+export type Finding = News & { outlook: Outlook };
+
+export type OutlookSource = (site: Site) => Outlook;
+
+function gradedWithinADay({ ahead, nowMs }: Outlook): GradedHour[] {
+  return ahead.filter(({ ms, verdict }) => ms <= nowMs + DAY_MS && verdict !== "unknown");
+}
+
+function findSwell(outlook: Outlook, { swellThresholdM }: AlertPrefs): News | null {
+  if (swellThresholdM === null) return null;
+  const heightOf = (hour: GradedHour): number => hour.conditions.readings.waveHeightM ?? Number.NaN;
+  const hours = gradedWithinADay(outlook).filter((hour) => heightOf(hour) >= swellThresholdM);
+  const from = hours[0];
+  if (!from) return null;
+  const unsafeHour = hours.find(({ unsafe }) => unsafe) ?? null;
+  return { kind: "swell", from, peakM: Math.max(...hours.map(heightOf)), unsafeHour };
+}
+
+function findVisibility(outlook: Outlook, { visMinM }: AlertPrefs): News | null {
+  if (visMinM === null) return null;
+  for (const hour of gradedWithinADay(outlook)) {
+    const visibility = hour.usable && !hour.unsafe ? visibilityOf(hour.conditions) : null;
+    // The nudge keeps an exact match from falling short through binary error.
+    if (visibility && visibility.minM + 1e-9 >= visMinM) {
+      return { kind: "visibility", from: hour, visibility };
+    }
+  }
+  return null;
+}
+
+function findBeachWindow(outlook: Outlook): News | null {
+  const tomorrow = outlook.timeline.clock.dayOf(outlook.nowMs) + 1;
+  const window = beachWindows(outlook).find(
+    ({ day, verdict }) => day === tomorrow && verdict === "good",
+  );
+  return window ? { kind: "beach", window } : null;
+}
+
+const FINDERS: Record<AlertKind, (outlook: Outlook, prefs: AlertPrefs) => News | null> = {
+  swell: findSwell,
+  visibility: findVisibility,
+  beach: findBeachWindow,
+};
+
+function freshOutlooks(sites: readonly Site[], outlookOf: OutlookSource): Outlook[] {
+  return sites
+    .map(outlookOf)
+    .filter(({ timeline, nowMs }) => !isRunStale(timeline.sources.weather, nowMs));
+}
+
+/** At most one finding for each kind and spot. */
+export function findAlerts(prefs: AlertPrefs, outlookOf: OutlookSource): Finding[] {
+  return enabledAlerts(prefs).flatMap((kind) => {
+    const sites = prefs.spots.filter(({ activity }) => activity === WATCHED_ACTIVITY[kind]);
+    return freshOutlooks(sites, outlookOf).flatMap((outlook) => {
+      const news = FINDERS[kind](outlook, prefs);
+      return news ? { ...news, outlook } : [];
+    });
+  });
+}
+
+function bestOfDay(outlooks: readonly Outlook[], daysAhead: number): Finding[] {
+  const scored = outlooks.flatMap((outlook) => {
+    const hour = dayScores(outlook)[daysAhead]?.hour;
+    return hour ? { kind: "digest" as const, outlook, hour } : [];
+  });
+  return scored.sort((a, b) => meritOf(b.hour) - meritOf(a.hour)).slice(0, 1);
+}
+
+/** The favourite with the best day score, if any has one: today's, or tomorrow's once it is late. */
+export function findDigest(prefs: AlertPrefs, outlookOf: OutlookSource): Finding[] {
+  const sites = prefs.spots.filter(({ activity }) => prefs.favourites.includes(activity));
+  const outlooks = freshOutlooks(sites, outlookOf);
+  const isLate = outlooks.every(
+    (outlook) =>
+      outlook.timeline.clock.minuteOfDay(outlook.nowMs) >= EVENING_FROM_MINUTE ||
+      dayScores(outlook)[0]?.isOver,
+  );
+  return bestOfDay(outlooks, isLate ? 1 : 0);
+}
