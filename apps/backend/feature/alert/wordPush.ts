@@ -45,7 +45,7 @@ function lineOf(finding: Finding, units: Units): string {
       const height = surfRangeText(peakM, units);
       const line = t("line.swell", { site, height, time: clock.format(from.ms, DAY_AND_TIME) });
       if (!unsafeHour) return line;
-      const [hazard] = reasonTexts(outlook, unsafeHour);
+      const [hazard = ""] = reasonTexts(outlook, unsafeHour);
       return `${line} ${t("line.unsafe", { hazard, time: clock.format(unsafeHour.ms, DAY_AND_TIME) })}`;
     }
     case "visibility": {
@@ -56,9 +56,9 @@ function lineOf(finding: Finding, units: Units): string {
       return t("line.beach", { site, window: spanText(finding.window, clock) });
     case "digest": {
       const { hour } = finding;
-      const score = hour.value;
+      const score = String(hour.value);
       if (hour.verdict === "poor") {
-        const [reason] = reasonTexts(outlook, hour);
+        const [reason = ""] = reasonTexts(outlook, hour);
         return t("line.digestPoor", { site, score, reason, activity: activityOf(finding) });
       }
       const time = clockText(hour.ms, clock);
