@@ -1,4 +1,4 @@
-import type { Forecast } from "@packages/domain/forecast/forecast";
+import type { Forecast, TideOrigin } from "@packages/domain/forecast/forecast";
 
 import { translator } from "../translator";
 import { ageText, dayAndTimeText, type Vantage } from "./times";
@@ -13,8 +13,8 @@ function weatherText({ weather }: Forecast["sources"], vantage: Vantage): string
   });
 }
 
-/** Where a forecast's numbers come from and how old they are, a line for each source. */
-export function sourceTexts(sources: Forecast["sources"], vantage: Vantage): string[] {
+/** Where a forecast's weather comes from and how old it is, a line for each source. */
+export function weatherSourceTexts(sources: Forecast["sources"], vantage: Vantage): string[] {
   const buoys = sources.buoys.map(({ station, observedAt, measures }) =>
     say("source.buoy", {
       measures: capitalised(measures.map((measure) => say(`source.measure.${measure}`)).join(", ")),
@@ -22,8 +22,9 @@ export function sourceTexts(sources: Forecast["sources"], vantage: Vantage): str
       age: ageText(Date.parse(observedAt), vantage.nowMs),
     }),
   );
-  const { tide } = sources;
-  const station =
-    tide && say("source.tide", { ...tide, km: Math.max(1, Math.round(tide.distanceKm)) });
-  return [weatherText(sources, vantage), ...buoys, ...(station ? [station] : [])];
+  return [weatherText(sources, vantage), ...buoys];
+}
+
+export function tideSourceText({ station, distanceKm, datum }: TideOrigin): string {
+  return say("source.tide", { station, datum, km: Math.max(1, Math.round(distanceKm)) });
 }

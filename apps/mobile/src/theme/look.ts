@@ -31,6 +31,9 @@ const light = {
   onNotice: "#78350f",
   /** Error text. */
   danger: "#b91c1c",
+  /** The ground of a chart over time. */
+  day: "#fafaf9",
+  night: "#e7e5e4",
   sea: "#cfe3e8",
   land: "#faf7f0",
   scrim: "#0c0a09a6",
@@ -53,6 +56,8 @@ const dark: Palette = {
   notice: "#3a2314",
   onNotice: "#fde68a",
   danger: "#fca5a5",
+  day: "#35312e",
+  night: "#1c1917",
   sea: "#14262c",
   land: "#44403c",
   scrim: "#000000b3",

@@ -1,1 +1,28 @@
-export const today = {} as const;
+export const today = {
+  status: {
+    updated: "Last updated {{time}}",
+    run: "Forecast from {{time}}",
+    stale: "Stale · {{age}}",
+    noConnection: "No connection – retry",
+    retry: "Retry",
+    upToDate: "Up to date",
+    loading: "Getting the forecast",
+  },
+  why: "Why {{activity}} is {{grade}}",
+  whyUnknown: "Why {{activity}} has no grade",
+  opensTab: "Opens the {{activity}} tab",
+  score: "Score {{score}} of 100 for {{time}}. Good is from 70, marginal from 40.",
+  ruledOut: "Ruled out for {{time}}, whatever the missing readings would say.",
+  noScore: "No score for {{time}} without the missing readings.",
+  noForecast: "No forecast for today on this device yet",
+  tide: {
+    title: "Tide",
+    rising: "{{level}} and rising",
+    falling: "{{level}} and falling",
+    slack: "{{level}} and slack",
+    high: "High {{time}}, {{height}}",
+    low: "Low {{time}}, {{height}}",
+    chart: "Tide chart. {{turns}}",
+    ended: "The saved tide table has run out",
+  },
+} as const;

@@ -1,0 +1,75 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import type { GradedHour, Outlook } from "@packages/domain/outlook/outlook";
+import { HOUR_MS } from "@packages/domain/time/durations";
+
+import { usePalette } from "../../theme/usePalette";
+import { AppText } from "../common/AppText";
+import { lookOf } from "./gradeLooks";
+
+const BAR_HEIGHT = 18;
+const LABEL_EVERY_HOURS = 3;
+/** The strip spans at least these hours, so that cards line up and short days look short. */
+const FIRST_HOUR = 6;
+const LAST_HOUR = 19;
+
+function HourBar({ hour, nowMs }: { hour: GradedHour; nowMs: number }): ReactElement {
+  const palette = usePalette();
+  const { fill, bar, height } = lookOf(hour);
+  const elapsed = (nowMs - hour.ms) / HOUR_MS;
+  return (
+    <View className="flex-1 justify-end px-px" style={{ height: BAR_HEIGHT }}>
+      <View
+        style={{
+          height: BAR_HEIGHT * height,
+          borderRadius: 4,
+          opacity: hour.usable && elapsed < 1 ? 1 : 0.25,
+          ...(fill
+            ? { backgroundColor: palette[bar] }
+            : { borderWidth: 1, borderColor: palette[bar] }),
+        }}
+      />
+      {elapsed >= 0 && elapsed < 1 && (
+        <View
+          className="absolute -bottom-0.5 -top-1 w-0.5 rounded-full bg-ink"
+          style={{ left: `${100 * elapsed}%` }}
+        />
+      )}
+    </View>
+  );
+}
+
+/** A day's hours as bars. Those gone by, and those that are not usable, are dimmed. */
+export function HourStrip({ outlook, day }: { outlook: Outlook; day: number }): ReactElement {
+  const hours = outlook.hours.filter(
+    ({ usable, conditions: { day: itsDay, isLight, hourOfDay } }) =>
+      itsDay === day && (usable || isLight || (hourOfDay >= FIRST_HOUR && hourOfDay <= LAST_HOUR)),
+  );
+  return (
+    <View aria-hidden>
+      <View className="flex-row">
+        {hours.map((hour) => (
+          <HourBar key={hour.ms} hour={hour} nowMs={outlook.nowMs} />
+        ))}
+      </View>
+      <View className="h-5">
+        {hours.map(
+          ({ ms, conditions: { hourOfDay } }, index) =>
+            hourOfDay % LABEL_EVERY_HOURS === 0 && (
+              <AppText
+                key={ms}
+                variant="caption"
+                tone="quiet"
+                maxFontSizeMultiplier={1.2}
+                className="absolute top-0.5"
+                style={{ left: `${(100 * index) / hours.length}%` }}
+              >
+                {String(hourOfDay).padStart(2, "0")}
+              </AppText>
+            ),
+        )}
+      </View>
+    </View>
+  );
+}
