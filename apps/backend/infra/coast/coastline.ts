@@ -7,6 +7,7 @@ export type Shore = Position & {
 
 /** Where a pin meets salt water. */
 export type Waterfront = {
+  pin: Position;
   /** The pin itself if it is afloat, else the water just off the shore beside it. */
   water: Position;
   /** False in a bay, harbour or lagoon that ocean swell does not reach. */
