@@ -3,10 +3,14 @@ import { bodyLimit } from "hono/body-limit";
 import { cors } from "hono/cors";
 
 import type { Settings } from "./config";
+import { createCoastRoute } from "./feature/coast/coastRoute";
 import { createDeviceRoutes } from "./feature/device/deviceRoute";
 import type { Forecaster } from "./feature/forecast/forecaster";
 import { createForecastRoute } from "./feature/forecast/forecastRoute";
+import { createHealthRoute } from "./feature/health/healthRoute";
+import type { Landings } from "./feature/landings/landings";
 import { createWebRoute } from "./feature/web/webRoute";
+import type { Coastline } from "./infra/coast/coastline";
 import type { Database } from "./infra/database/database";
 import type { Now } from "./lib/clock";
 import type { Log } from "./lib/log";
@@ -22,7 +26,9 @@ export const CALLS_PER_MINUTE = { reads: 3000, device: 600, identity: 60 };
 type Dependencies = {
   settings: Settings;
   database: Database;
+  coastline: Coastline;
   forecaster: Forecaster;
+  landings: Landings;
   wakeAlertJob(): void;
   now: Now;
   log: Log;
@@ -50,14 +56,8 @@ function createGuards({ trustedProxies, corsOrigins }: Settings): Hono {
 }
 
 // The return type is left to inference, because the app's typed client is built from it.
-export function createApi({
-  settings,
-  database,
-  forecaster,
-  wakeAlertJob,
-  now,
-  log,
-}: Dependencies) {
+export function createApi(dependencies: Dependencies) {
+  const { settings, coastline, forecaster, log } = dependencies;
   return new Hono()
     .onError(replyToFailure(log))
     .notFound(() => {
@@ -65,7 +65,9 @@ export function createApi({
     })
     .route("/", createGuards(settings))
     .route("/", createForecastRoute(forecaster))
-    .route("/", createDeviceRoutes({ database, now, billing: settings.billing, wakeAlertJob }))
+    .route("/coast", createCoastRoute(coastline))
+    .route("/", createHealthRoute(dependencies))
+    .route("/", createDeviceRoutes({ ...dependencies, billing: settings.billing }))
     .route("/", createWebRoute());
 }
 

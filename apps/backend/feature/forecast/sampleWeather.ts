@@ -30,17 +30,17 @@ function skyCode(roughness: number, wetness: number): number {
 function sampleHour({ lat, lon }: Position, facingDeg: number, ms: number): WeatherReadings {
   const solarHour = ms / HOUR_MS + lon / 15;
   const drift = solarHour + lat * 40;
-  const roughness = cycle(solarHour, 48, 7);
+  const roughness = cycle(solarHour, 48, 4);
   const summer = cycle(solarHour, HOURS_IN_YEAR, lat < 0 ? 5400 : 1000) - 0.5;
   const seaTempC =
-    29 * Math.cos(lat * RADIANS_PER_DEGREE) ** 2 + (summer * Math.min(Math.abs(lat), 45)) / 6;
+    27.5 * Math.cos(lat * RADIANS_PER_DEGREE) ** 2 + (summer * Math.min(Math.abs(lat), 45)) / 6;
 
   return {
-    waveHeightM: roundTo(0.6 + 0.1 * cycle(drift, 113) + roughness * (1.6 + cycle(drift, 175)), 2),
+    waveHeightM: roundTo(0.5 + 0.1 * cycle(drift, 113) + roughness * (1.6 + cycle(drift, 175)), 2),
     swellPeriodS: roundTo(12 + 2 * cycle(drift, 131) - 5 * roughness, 1),
     swellDirDeg: wrapDegrees(Math.round(facingDeg + 50 * (cycle(drift, 197) - 0.5))),
-    windSpeedKmh: roundTo(4 + roughness * (42 + 10 * cycle(drift, 149)), 1),
-    windDirDeg: wrapDegrees(Math.round(facingDeg + 170 * (1 - roughness))),
+    windSpeedKmh: roundTo(4 + roughness * (50 + 8 * cycle(drift, 149)), 1),
+    windDirDeg: wrapDegrees(Math.round(facingDeg + 180 - 85 * roughness)),
     weatherCode: skyCode(roughness, cycle(drift, 223)),
     seaTempC: roundTo(seaTempC, 1),
     airTempC: roundTo(seaTempC - 2 + 7 * cycle(solarHour, 24, 3) - 3 * roughness, 1),

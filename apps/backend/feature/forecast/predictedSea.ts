@@ -1,0 +1,47 @@
+import { type ForecastHour, NO_WEATHER } from "@packages/domain/forecast/forecast";
+import { findTideEvents } from "@packages/domain/tide/tideEvents";
+import { HOUR_MS, isoTime } from "@packages/domain/time/durations";
+
+import type { Coastline } from "../../infra/coast/coastline";
+import { tideStationFor } from "../../infra/tide/tideStations";
+import type { SeaSource } from "./seaSource";
+import type { WeatherSource } from "./weatherSource";
+
+/** A high or low water is known only from the levels on both sides of it. */
+const TIDE_MARGIN_HOURS = 6;
+
+/** Joins a source's weather to the tide of the point's station. */
+export function createPredictedSea(weather: WeatherSource, coastline: Coastline): SeaSource {
+  return {
+    revision: () => weather.revision(),
+    seaAt({ point, spotId, firstHourMs, hourCount, nowMs }) {
+      const waterfront = coastline.waterfrontAt(point);
+      const station = waterfront && tideStationFor(waterfront, coastline);
+      const series = weather.seriesAt({ point, waterfront, firstHourMs, hourCount, nowMs });
+
+      const tideFromMs = firstHourMs - TIDE_MARGIN_HOURS * HOUR_MS;
+      const tideHourCount = hourCount + 2 * TIDE_MARGIN_HOURS;
+      const levels = station?.levels(tideFromMs, tideHourCount);
+      const tideHours = Array.from({ length: tideHourCount }, (_, index) => ({
+        spotId,
+        time: isoTime(tideFromMs + index * HOUR_MS),
+        seaLevelM: levels?.[index] ?? null,
+      }));
+
+      const hours = tideHours.slice(TIDE_MARGIN_HOURS, -TIDE_MARGIN_HOURS).map(
+        ({ time, seaLevelM }, index): ForecastHour => ({
+          spotId,
+          time,
+          ...(series.hours[index] ?? NO_WEATHER),
+          seaLevelM,
+        }),
+      );
+      const [from, until] = [isoTime(firstHourMs), isoTime(firstHourMs + hourCount * HOUR_MS)];
+      return {
+        hours,
+        tides: findTideEvents(tideHours).filter(({ time }) => time >= from && time < until),
+        sources: { weather: series.origin, buoys: series.buoys, tide: station?.origin ?? null },
+      };
+    },
+  };
+}

@@ -1,0 +1,63 @@
+import { once } from "node:events";
+import { createServer, type Server } from "node:http";
+import { isIPv6 } from "node:net";
+
+import { getRequestListener } from "@hono/node-server";
+
+import { createApi } from "./app";
+import type { Settings } from "./config";
+import { createAlertJob } from "./feature/alert/alertJob";
+import { clockAt, type Now } from "./lib/clock";
+import { describeError } from "./lib/describeError";
+import { type Log, stderrLog } from "./lib/log";
+import { Refusal } from "./lib/refusal";
+import { openServices } from "./services";
+
+/** How long a request in hand may hold up a stop. */
+const STOP_GRACE_MS = 3000;
+
+export type RunningServer = { url: string; stop(): Promise<void> };
+
+/** Gives the address that it then answers on. */
+async function listen(server: Server, { host, port }: Settings): Promise<string> {
+  try {
+    await once(server.listen(port, host), "listening");
+  } catch (cause) {
+    throw new Refusal(`Cannot listen on HOST ${host}, PORT ${port}: ${describeError(cause)}`);
+  }
+  const address = server.address();
+  const boundPort = typeof address === "object" ? address?.port : port;
+  return `http://${isIPv6(host) ? `[${host}]` : host}:${boundPort}`;
+}
+
+async function close(server: Server): Promise<void> {
+  const cutOff = setTimeout(() => server.closeAllConnections(), STOP_GRACE_MS);
+  await once(server.close(), "close");
+  clearTimeout(cutOff);
+}
+
+/** The API, the web build and the background jobs. */
+export async function startServer(
+  settings: Settings,
+  { log = stderrLog, now = clockAt(settings.fixedNowMs) }: { log?: Log; now?: Now } = {},
+): Promise<RunningServer> {
+  const services = await openServices(settings, now, log);
+  const { database, forecaster } = services;
+  const alertJob = createAlertJob({ database, forecastAt: forecaster.forecastAt, now, log });
+  const api = createApi({ ...services, settings, wakeAlertJob: alertJob.wake, now, log });
+  const server = createServer(getRequestListener(api.fetch));
+
+  const url = await listen(server, settings).catch(async (error) => {
+    await services.close();
+    throw error;
+  });
+  alertJob.start();
+
+  return {
+    url,
+    async stop() {
+      await Promise.all([close(server), alertJob.stop()]);
+      await services.close();
+    },
+  };
+}
