@@ -92,5 +92,5 @@ function scanOrder({ columns, rows }: LatLonGrid, scanMode: number): GridLayout[
 }
 
 function unsupported(kind: string): GribError {
-  return new GribError(`a ${kind} grid is not supported; use a regular latitude/longitude grid`);
+  return new GribError(`${kind} grids are not supported; use a regular latitude/longitude grid`);
 }

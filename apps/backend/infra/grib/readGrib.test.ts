@@ -145,7 +145,11 @@ describe("files", () => {
 
   test.each([
     ["GRIB1", Buffer.from(file).fill(1, 7, 8), /GRIB1/],
-    ["a Lambert grid", altered(field, [3, 13, [0, 30]]), /Lambert conformal grid is not supported/],
+    [
+      "a Lambert grid",
+      altered(field, [3, 13, [0, 30]]),
+      /Lambert conformal grids are not supported/,
+    ],
     ["a reduced grid", altered(field, [3, 11, [2]]), /reduced grid/],
     ["a huge grid", altered(field, [3, 31, int(2e9, 4)]), /over the limit of 10 million/],
     ["an empty file", Buffer.alloc(0), /not a GRIB file/],
