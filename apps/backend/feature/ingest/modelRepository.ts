@@ -85,7 +85,11 @@ export function createModelRepository(database: Database): ModelRepository {
         const rowCount = Math.min(ROWS_PER_STATEMENT, Math.ceil(VALUES_PER_STATEMENT / size));
         for (const batch of batchesOf(slices, rowCount)) {
           const rows = batch.map((slice) => {
-            return { ...slice, fileKey: key, levels: Buffer.from(slice.levels.buffer).toString("base64") };
+            return {
+              ...slice,
+              fileKey: key,
+              levels: Buffer.from(slice.levels.buffer).toString("base64"),
+            };
           });
           await tx.insert(modelSlices).values(rows);
           await nextTurn();

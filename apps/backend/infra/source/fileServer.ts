@@ -105,7 +105,9 @@ export function connectFileServer(
     const deadline = setTimeout(giveUp, LONGEST_REPLY_MS);
     signal.addEventListener("abort", cancel);
     try {
-      const headers = range ? { ...login, range: `bytes=${range.first}-${range.last ?? ""}` } : login;
+      const headers = range
+        ? { ...login, range: `bytes=${range.first}-${range.last ?? ""}` }
+        : login;
       const response = await fetch(url, { headers, signal: request.signal });
       return await readReply(response, wanted, () => silence.refresh());
     } catch (cause) {

@@ -67,7 +67,9 @@ export function extractSlices(pieces: Iterable<Uint8Array>): Slice[] {
       if (meaning && nodeCount > 0) wanted.push({ field, meaning });
       valueCount += nodeCount;
       if (valueCount > MAX_VALUES) {
-        throw new Error(`it holds over ${MAX_VALUES / 1e6} million values near the regions; split it`);
+        throw new Error(
+          `it holds over ${MAX_VALUES / 1e6} million values near the regions; split it`,
+        );
       }
     }
     const steps = groupBy(wanted, ({ field }) =>

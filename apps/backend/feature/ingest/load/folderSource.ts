@@ -1,5 +1,5 @@
-import { describeError } from "../../../lib/describeError";
 import { findGribFiles } from "../../../infra/source/gribFiles";
+import { describeError } from "../../../lib/describeError";
 import type { ListFiles } from "./modelFile";
 
 export function folderSource(folder: string): ListFiles {

@@ -97,10 +97,7 @@ export function gfsSource(
       );
     }
 
-    async function published(
-      runAtMs: number,
-      steps: number[],
-    ): Promise<Published> {
+    async function published(runAtMs: number, steps: number[]): Promise<Published> {
       const files: ModelFile[] = [];
       try {
         for (const step of steps) files.push(...(await filesOf(runAtMs, step)));

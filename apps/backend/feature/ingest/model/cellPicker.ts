@@ -57,7 +57,8 @@ export function createCellPicker(
     if (mask) return valueAt(mask, cell.slot) >= 0.5;
     return (run.tracks.get("waveHeight") ?? []).some((waves) => {
       const twin = near(waves.kept).find(
-        (other) => Math.abs(other.km - cell.km) < SAME_NODE_KM && distanceKm(other, cell) < SAME_NODE_KM,
+        (other) =>
+          Math.abs(other.km - cell.km) < SAME_NODE_KM && distanceKm(other, cell) < SAME_NODE_KM,
       );
       return twin !== undefined && !hasValues(waves, twin);
     });

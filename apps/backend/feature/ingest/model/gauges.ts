@@ -10,11 +10,11 @@ export type Gauge = (hour: number) => number;
 export const KMH_PER_METRE_A_SECOND = 3.6;
 
 /** The mean of the cells that have a value, each weighted by the inverse square of its distance. */
-function blend(cells: Cell[], valueOf: (slot: number) => number): number {
+function blend(cells: Cell[], read: (slot: number) => number): number {
   let sum = 0;
   let weights = 0;
   for (const { slot, km } of cells) {
-    const value = valueOf(slot);
+    const value = read(slot);
     if (Number.isNaN(value)) continue;
     const weight = 1 / (km * km + 1e-6);
     sum += value * weight;
