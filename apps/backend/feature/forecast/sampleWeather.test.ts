@@ -33,10 +33,12 @@ test("any three days on any coast show every grade", () => {
       const nowMs = hour * 3_600_000;
       const forecast = forecastSchema.parse(forecastAt(coast, nowMs));
       for (const activity of ACTIVITIES) {
-        const { ahead } = outlookFor(homeCoastSite(coast, activity), forecast, nowMs, 3);
+        // No tide covers this beach, since the tide is real and not the sample's to vary.
+        const site = { ...homeCoastSite(coast, activity), maxTideM: 20 };
+        const { ahead } = outlookFor(site, forecast, nowMs, 3);
         const grades = new Set(ahead.filter(({ usable }) => usable).map(({ verdict }) => verdict));
-        // The real tide and moon can keep one grade from a beach or from fishing.
-        const least = activity === "beach" || activity === "fish" ? 2 : 3;
+        // A quarter moon, which is real too, can keep fishing from being good.
+        const least = activity === "fish" ? 2 : 3;
         expect(grades).not.toContain("unknown");
         expect(grades.size, activity).toBeGreaterThanOrEqual(least);
       }
