@@ -28,7 +28,7 @@ describe("GRIB files against ecCodes' values", () => {
       const isUnstated = expected.stepType === "instant" && expected.startStep < expected.endStep;
       expect(field).toMatchObject({
         code: expected.code,
-        statistic: isUnstated ? "sum" : STATISTICS[expected.stepType],
+        statistic: isUnstated ? "unstated" : STATISTICS[expected.stepType],
         startMs: field.runAtMs + expected.startStep * HOUR_MS,
         endMs: Date.parse(expected.validTime),
       });

@@ -23,7 +23,8 @@ export type GribField = {
   /** The span that a mean or sum covers; equal for an instant. */
   startMs: number;
   endMs: number;
-  statistic: "instant" | "mean" | "sum" | "other";
+  /** "unstated" is a span that does not say what it is; "other" is no plain forecast. */
+  statistic: "instant" | "mean" | "sum" | "unstated" | "other";
   grid: LatLonGrid;
   /** The values at these ascending node indices, in GRIB units; NaN where one is missing. */
   valuesAt(indices: Uint32Array): Float64Array;

@@ -20,7 +20,7 @@ const TIME_UNIT_MS: Record<number, number> = {
 };
 
 /** Code table 4.10. */
-const STATISTICS: Record<number, GribField["statistic"]> = { 0: "mean", 1: "sum" };
+const STATISTICS: Record<number, GribField["statistic"]> = { 0: "mean", 1: "sum", 255: "unstated" };
 
 /**
  * The templates that hold a forecast of the quantity itself, rather than, say, its probability.
@@ -35,7 +35,6 @@ const TEMPLATES: Record<number, { spanAt?: number; isDerived?: boolean }> = {
   12: { spanAt: 49, isDerived: true },
 };
 
-const TOTAL_PRECIPITATION = "0.1.8";
 const MISSING = 255;
 const LATEST_MS = Date.UTC(9999, 0);
 
@@ -60,7 +59,7 @@ export function readProduct(
     return { code, levelType: MISSING, level: null, ...untimed };
   }
 
-  const timing = readTiming(section, code, runAtMs, template.spanAt);
+  const timing = readTiming(section, runAtMs, template.spanAt);
   if (timing.endMs > LATEST_MS) throw damaged("a forecast time is impossible");
   return { code, ...readLevel(section), ...(Number.isNaN(timing.endMs) ? untimed : timing) };
 }
@@ -73,7 +72,7 @@ function readLevel(section: Octets): Level {
   };
 }
 
-function readTiming(section: Octets, code: string, runAtMs: number, spanAt?: number): Timing {
+function readTiming(section: Octets, runAtMs: number, spanAt?: number): Timing {
   const startMs = runAtMs + durationMs(section, 18);
   if (spanAt === undefined) return { startMs, endMs: startMs, statistic: "instant" };
 
@@ -81,9 +80,7 @@ function readTiming(section: Octets, code: string, runAtMs: number, spanAt?: num
   const isEmpty = startMs === runAtMs && dateMs(section, spanAt - 12) === runAtMs;
   const spanMs = isEmpty ? 0 : durationMs(section, spanAt + 2);
   if (spanMs < 0) throw damaged("a time range ends before it starts");
-  // Some sailing services leave the statistic unstated, but a total can only be a sum.
-  const isTotal = code === TOTAL_PRECIPITATION && section.isMissing(spanAt);
-  const statistic = isTotal ? "sum" : (STATISTICS[section.unsigned(spanAt)] ?? "other");
+  const statistic = STATISTICS[section.unsigned(spanAt)] ?? "other";
   return { startMs, endMs: startMs + spanMs, statistic };
 }
 

@@ -97,7 +97,7 @@ export function productSection(field: Omit<FieldToWrite, "grid" | "values">): Bu
       ? []
       : [
           [...date(endMs), 1, 0, 0, 0, 0],
-          [{ mean: 0, sum: 1, other: 2 }[statistic], 2, ...minutes(endMs - startMs)],
+          [{ mean: 0, sum: 1, other: 2, unstated: 255 }[statistic], 2, ...minutes(endMs - startMs)],
           [255, 0, 0, 0, 0],
         ];
   return gribSection(
