@@ -53,3 +53,16 @@ export function enabledAlerts(settings: AlertSettings): AlertKind[] {
 export function wantsPushes(settings: AlertSettings): boolean {
   return settings.digest || enabledAlerts(settings).length > 0;
 }
+
+/** What is switched on but can never be sent, for want of a spot of its activity. */
+export function silentKinds(
+  settings: AlertSettings,
+  watched: readonly Activity[],
+  favourites: readonly Activity[],
+): PushKind[] {
+  const alerts = enabledAlerts(settings).filter(
+    (kind) => !watched.includes(WATCHED_ACTIVITY[kind]),
+  );
+  const hasFavourite = favourites.some((activity) => watched.includes(activity));
+  return settings.digest && !hasFavourite ? [...alerts, "digest"] : alerts;
+}

@@ -4,7 +4,7 @@ import type { GradedHour, Outlook } from "../outlook/outlook";
 import { beachWindows, type HourWindow } from "../outlook/windows";
 import type { Site } from "../spot/site";
 import { DAY_MS } from "../time/durations";
-import { meritOf } from "../verdict/grade";
+import { isWorthGoing, meritOf } from "../verdict/grade";
 import { type Visibility, visibilityOf } from "../verdict/rules/dive";
 import type { AlertPrefs } from "./alertPrefs";
 import { type AlertKind, enabledAlerts, WATCHED_ACTIVITY } from "./alertSettings";
@@ -84,12 +84,22 @@ export function findAlerts(prefs: AlertPrefs, outlookOf: OutlookSource): Finding
   });
 }
 
+function hasGaps({ ahead, timeline, nowMs }: Outlook, daysAhead: number): boolean {
+  const day = timeline.clock.dayOf(nowMs) + daysAhead;
+  return ahead.some((hour) => hour.conditions.day === day && hour.usable && hour.value === null);
+}
+
 function bestOfDay(outlooks: readonly Outlook[], daysAhead: number): Finding[] {
-  const scored = outlooks.flatMap((outlook) => {
-    const hour = dayScores(outlook)[daysAhead]?.hour;
-    return hour ? { kind: "digest" as const, outlook, hour } : [];
-  });
-  return scored.sort((a, b) => meritOf(b.hour) - meritOf(a.hour)).slice(0, 1);
+  const [best] = outlooks
+    .flatMap((outlook) => {
+      const hour = dayScores(outlook)[daysAhead]?.hour;
+      return hour ? { outlook, hour } : [];
+    })
+    .sort((a, b) => meritOf(b.hour) - meritOf(a.hour));
+  if (!best) return [];
+  // A day cannot be written off while some of its hours are unknown.
+  const isSure = isWorthGoing(best.hour) || !outlooks.some((one) => hasGaps(one, daysAhead));
+  return isSure ? [{ kind: "digest", ...best }] : [];
 }
 
 /** The favourite with the best day score, if any has one: today's, or tomorrow's once it is late. */
