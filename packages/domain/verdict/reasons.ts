@@ -1,4 +1,5 @@
 import type { Activity } from "../activity/activity";
+import { GOOD_FROM } from "./grade";
 import { REQUIREMENTS, rateHour } from "./rateHour";
 import type { Cause, Conditions, Factor, Limit, Need, Requirement, Setting } from "./requirement";
 
@@ -64,12 +65,15 @@ export function reasonsFor(activity: Activity, hour: Conditions, setting: Settin
  * The worst reason alone would blame the moon when it is the tide that went slack.
  */
 export function whatWorsened(before: readonly Reason[], after: readonly Reason[]): Reason | null {
+  // Where the points alone fell short of good, a cap at marginal changed nothing.
+  const pointsLeft = after.reduce((left, { pointsLost }) => left - pointsLost, 100);
+  const idle: Standing[] =
+    Math.round(pointsLeft) >= GOOD_FROM ? ["weak", "met"] : ["weak", "met", "spoiled", "unchecked"];
   let worsened: Reason | null = null;
   let largestLoss = 0;
   for (const reason of after) {
     const earlier = before.find(({ factor }) => factor === reason.factor);
-    const isLimit = reason.standing !== "weak" && reason.standing !== "met";
-    if (isLimit && reason.standing !== earlier?.standing) return reason;
+    if (!idle.includes(reason.standing) && reason.standing !== earlier?.standing) return reason;
     const loss = reason.pointsLost - (earlier?.pointsLost ?? 0);
     if (loss > largestLoss) [worsened, largestLoss] = [reason, loss];
   }

@@ -1,4 +1,5 @@
-import { GOOD_FROM, MARGINAL_FROM } from "../grade";
+import type { Readings } from "../../forecast/forecast";
+import { GOOD_FROM, gradeOf, MARGINAL_FROM } from "../grade";
 import { type Conditions, type Requirement, ramp } from "../requirement";
 import { noThunder, STRONG_WIND_KMH, waveHazard, windHazard } from "./hazards";
 
@@ -11,16 +12,21 @@ const GOOD_VISIBILITY_M = 8;
 const MARGINAL_VISIBILITY_M = 4;
 const UNSAFE_WAVES_M = 2;
 
-function bestVisibility(waveHeightM: number, windSpeedKmh: number, hasRained: boolean): number {
-  const stirred = CLEAREST_M - LOST_PER_WAVE_M * waveHeightM - LOST_PER_KMH * windSpeedKmh;
-  return Math.max(MURKIEST_M, stirred) * (hasRained ? LEFT_AFTER_RAIN : 1);
+/** The most that can be seen, before any rain. */
+function dryVisibility({ waveHeightM, windSpeedKmh }: Readings): number | null {
+  if (waveHeightM === null || windSpeedKmh === null) return null;
+  return Math.max(
+    MURKIEST_M,
+    CLEAREST_M - LOST_PER_WAVE_M * waveHeightM - LOST_PER_KMH * windSpeedKmh,
+  );
 }
 
 export type Visibility = { minM: number; maxM: number };
 
 export function visibilityOf({ readings, rainedAtMs }: Conditions): Visibility | null {
-  if (readings.waveHeightM === null || readings.windSpeedKmh === null) return null;
-  const maxM = bestVisibility(readings.waveHeightM, readings.windSpeedKmh, rainedAtMs !== null);
+  const dryM = dryVisibility(readings);
+  if (dryM === null) return null;
+  const maxM = rainedAtMs === null ? dryM : dryM * LEFT_AFTER_RAIN;
   return { minM: 0.6 * maxM, maxM };
 }
 
@@ -33,22 +39,22 @@ function visibilityScore(metres: number): number {
   return Math.floor(score + 1e-9);
 }
 
-/** The score is no sum, so each factor is blamed in proportion to the metres that it costs. */
-function blame(factor: "waves" | "wind" | "runoff", { readings, rainedAtMs }: Conditions): number {
-  const { waveHeightM, windSpeedKmh } = readings;
-  if (waveHeightM === null || windSpeedKmh === null) return 0;
-  const metres = bestVisibility(waveHeightM, windSpeedKmh, rainedAtMs !== null);
-  const waves = LOST_PER_WAVE_M * waveHeightM;
-  const wind = LOST_PER_KMH * windSpeedKmh;
-  const runoff = rainedAtMs === null ? 0 : metres / LEFT_AFTER_RAIN - metres;
-  const cost = factor === "waves" ? waves : factor === "wind" ? wind : runoff;
-  return cost === 0 ? 0 : (100 - visibilityScore(metres)) * (cost / (waves + wind + runoff));
+/** The score is no sum, so waves and wind share its loss in proportion to the metres each costs. */
+function shareOfLoss(costM: number, readings: Readings): number {
+  const dryM = dryVisibility(readings);
+  if (dryM === null || costM === 0) return 0;
+  const totalM =
+    LOST_PER_WAVE_M * (readings.waveHeightM ?? 0) + LOST_PER_KMH * (readings.windSpeedKmh ?? 0);
+  return (100 - visibilityScore(dryM)) * (costM / totalM);
 }
 
 const calmSea: Requirement = {
   factor: "waves",
   need: { unsafeFrom: UNSAFE_WAVES_M },
-  pointsLost: (hour) => (hour.readings.waveHeightM === null ? null : blame("waves", hour)),
+  pointsLost: ({ readings }) =>
+    readings.waveHeightM === null
+      ? null
+      : shareOfLoss(LOST_PER_WAVE_M * readings.waveHeightM, readings),
   limit: ({ readings }) => waveHazard(readings.waveHeightM, UNSAFE_WAVES_M),
   shortfall: () => "stirredByWaves",
 };
@@ -56,16 +62,39 @@ const calmSea: Requirement = {
 const calmAir: Requirement = {
   factor: "wind",
   need: { unsafeFrom: STRONG_WIND_KMH },
-  pointsLost: (hour) => (hour.readings.windSpeedKmh === null ? null : blame("wind", hour)),
+  pointsLost: ({ readings }) =>
+    readings.windSpeedKmh === null
+      ? null
+      : shareOfLoss(LOST_PER_KMH * readings.windSpeedKmh, readings),
   limit: ({ readings }) => windHazard(readings.windSpeedKmh, STRONG_WIND_KMH),
   shortfall: () => "stirredByWind",
 };
 
+/** The scores without and with the rain factor, where it applies. */
+function scoresAroundRain({
+  readings,
+  rainedAtMs,
+}: Conditions): { dry: number; wet: number } | null {
+  const dryM = rainedAtMs === null ? null : dryVisibility(readings);
+  return dryM === null
+    ? null
+    : { dry: visibilityScore(dryM), wet: visibilityScore(dryM * LEFT_AFTER_RAIN) };
+}
+
 const noRunoff: Requirement = {
   factor: "runoff",
   need: {},
-  pointsLost: (hour) => (hour.rainedAtMs === null ? 0 : blame("runoff", hour)),
-  limit: () => null,
+  pointsLost(hour) {
+    const scores = scoresAroundRain(hour);
+    return scores ? scores.dry - scores.wet : 0;
+  },
+  // The score is already under this cap. It puts the rain first when the rain costs a grade.
+  limit(hour) {
+    const scores = scoresAroundRain(hour);
+    return scores && gradeOf(scores.wet) !== gradeOf(scores.dry)
+      ? { kind: "spoiled", cause: "runoff" }
+      : null;
+  },
   shortfall: () => "runoff",
 };
 

@@ -1,0 +1,171 @@
+import { describe, expect, it } from "vitest";
+
+import { NO_WEATHER } from "@packages/domain/forecast/forecast";
+import {
+  sampleForecast,
+  sampleSite,
+  sampleTide,
+} from "@packages/domain/forecast/test/sampleForecast";
+import { answerFor } from "@packages/domain/outlook/answer";
+import { outlookFor } from "@packages/domain/outlook/outlook";
+
+import { answerText } from "./answerText";
+import { factorTexts } from "./factorText";
+
+const IMPERIAL = { height: "ft", temp: "F", wind: "kn" };
+const FLAT = { waveHeightM: 0.1 };
+const CHOP = { swellPeriodS: 5 };
+
+function outlook(activity, changes, { time = "08:20", days = 3, site = {} } = {}) {
+  const nowMs = Date.parse(`2025-06-10T${time}:00-07:00`);
+  return outlookFor(sampleSite(activity, site), sampleForecast(changes, { nowMs }), nowMs, days);
+}
+const adviceOf = (...outlooks) =>
+  answerText(answerFor(outlooks), IMPERIAL)
+    .advice.map(({ text }) => text)
+    .join("");
+const advice = (...options) => adviceOf(outlook(...options));
+
+describe("a good hour", () => {
+  it("says how long it holds and what ends it", () => {
+    expect(
+      advice("surf", ({ hour }) => (hour < 11 ? {} : { windSpeedKmh: 33, windDirDeg: 270 })),
+    ).toBe("Until 11:00, then the wind blows it out");
+    expect(advice("beach", ({ hour }) => ({ seaLevelM: sampleTide(hour, 9) }))).toBe(
+      "Until 12:47, then the tide covers the sand",
+    );
+    expect(
+      advice("dive", ({ hour }) => ({ weatherCode: hour === 14 ? 95 : 0, waveHeightM: 0.2 })),
+    ).toBe("Until 14:00, then unsafe: thunderstorms possible");
+  });
+
+  it("blames the waves that build, not the rain that had already fallen", () => {
+    const building = ({ day, hour }) => ({
+      weatherCode: day < 0 ? 63 : 0,
+      waveHeightM: hour < 12 ? 0.3 : 1,
+    });
+    expect(advice("dive", building)).toBe("Until 12:00, then waves stir up the water");
+  });
+
+  it("lasts all day, or in the afternoon until dusk or closing", () => {
+    expect(advice("surf")).toBe("All day");
+    expect(advice("surf", undefined, { time: "15:00" })).toBe("Until dusk");
+    expect(advice("beach", undefined, { time: "15:00" })).toBe("Until 19:00");
+  });
+
+  it("promises nothing past the data", () => {
+    expect(advice("surf", ({ hour }) => (hour < 12 ? {} : NO_WEATHER))).toBe(
+      "Until 12:00, where the forecast ends",
+    );
+  });
+
+  it("names its hour after dark and before dawn", () => {
+    expect(advice("surf", undefined, { time: "21:35" })).toBe("Tomorrow 06:00 · All day");
+    expect(advice("beach", undefined, { time: "04:00" })).toBe("Today 08:00 · All day");
+  });
+});
+
+describe("a marginal hour", () => {
+  it("names a good window later that day", () => {
+    expect(advice("surf", ({ hour }) => (hour >= 10 && hour < 14 ? {} : CHOP))).toBe(
+      "Short, choppy waves. Good 10:00–14:00",
+    );
+  });
+
+  it("otherwise says how long it holds, and when it is next good", () => {
+    const rained = ({ day, hour }) => ({ weatherCode: day === -1 && hour === 15 ? 63 : 0 });
+    expect(advice("dive", rained)).toBe(
+      "Rain yesterday clouds the water. All day. Good from tomorrow 16:00",
+    );
+  });
+
+  it("says which hazard could not be checked", () => {
+    expect(advice("beach", () => ({ waveHeightM: null }))).toBe(
+      "No wave height to rule out a hazard. All day",
+    );
+  });
+});
+
+describe("a poor hour", () => {
+  it("gives the first good hour, and a marginal one that comes sooner", () => {
+    expect(advice("surf", ({ day }) => (day < 2 ? FLAT : {}))).toBe(
+      "The sea is flat. Improves around Thu 06:00",
+    );
+    expect(advice("surf", ({ day }) => [FLAT, CHOP][day] ?? {})).toBe(
+      "The sea is flat. Improves around Thu 06:00; marginal from tomorrow 06:00",
+    );
+    expect(advice("surf", ({ hour }) => (hour < 15 ? FLAT : CHOP))).toBe(
+      "The sea is flat. Improves around 15:00, but only to marginal",
+    );
+  });
+
+  it("looks only as far as the plan, and dates a day that is a week away", () => {
+    const lateSwell = ({ day }) => (day < 7 ? FLAT : {});
+    expect(advice("surf", lateSwell)).toBe("The sea is flat. Not in the next 3 days");
+    expect(advice("surf", lateSwell, { days: 10 })).toBe(
+      "The sea is flat. Improves around Tue 17 Jun 06:00",
+    );
+  });
+
+  it("counts only the days that have data", () => {
+    const endsAt =
+      (lastDay) =>
+      ({ day, hour }) =>
+        day < lastDay || (day === lastDay && hour < 9) ? FLAT : "absent";
+    expect(advice("surf", endsAt(4), { days: 10 })).toBe("The sea is flat. Not in the next 4 days");
+    expect(advice("surf", endsAt(1))).toBe(
+      "The sea is flat. Not before the forecast ends, tomorrow 09:00",
+    );
+  });
+
+  it("names every hazard", () => {
+    expect(advice("surf", () => ({ waveHeightM: 5, windSpeedKmh: 60 }), { time: "21:35" })).toBe(
+      "Tomorrow 06:00 · Unsafe: big waves, strong wind. Not in the next 3 days",
+    );
+  });
+
+  it("names another spot that improves first, exactly as the user typed it", () => {
+    const name = "<b>$& {{time}} $t(unsafe)";
+    const cove = outlook("surf", ({ hour }) => (hour < 12 ? { waveHeightM: 9 } : {}), {
+      site: { id: "cove", name },
+    });
+    expect(
+      adviceOf(
+        outlook("surf", () => FLAT),
+        cove,
+      ),
+    ).toBe(`The sea is flat. Improves around 12:00 at ${name}`);
+  });
+});
+
+describe("an hour without a grade", () => {
+  it("names what is missing", () => {
+    expect(advice("fish", () => ({ seaTempC: null }))).toBe("No water temperature for this hour");
+    expect(advice("surf", () => ({ swellPeriodS: null, swellDirDeg: null }))).toBe(
+      "No swell period or swell direction for this hour",
+    );
+  });
+
+  it("tells an inland pin to move", () => {
+    const inland = outlook("fish", () => ({ seaLevelM: null, seaTempC: null, waveHeightM: null }));
+    inland.timeline.sources.tide = null;
+    expect(adviceOf(inland)).toBe("No tide data for this point, move pin offshore");
+  });
+});
+
+it("reads a whole card out in one go", () => {
+  expect(answerText(answerFor([outlook("surf")]), IMPERIAL).spoken).toBe(
+    "Surf, North Reef: Good. 3–4 ft, 15 s W, 3 kn offshore. All day.",
+  );
+});
+
+it("sets each factor's reading against its need, worst first", () => {
+  const surf = outlook("surf", () => ({ swellPeriodS: 10, windSpeedKmh: 37, windDirDeg: 270 }));
+  const rows = factorTexts(surf, surf.ahead[0], IMPERIAL).map(
+    ({ name, reading, need, outcome }) => [name, reading, need, outcome],
+  );
+  expect(rows.slice(0, 2)).toEqual([
+    ["Wind", "20 kn W, onshore", "Best offshore or up to 5 kn; unsafe from 27 kn", "Fails"],
+    ["Swell period", "10 s", "Best from 14 s", "−13"],
+  ]);
+});
