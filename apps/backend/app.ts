@@ -8,6 +8,7 @@ import { createDeviceRoutes } from "./feature/device/deviceRoute";
 import type { Forecaster } from "./feature/forecast/forecaster";
 import { createForecastRoute } from "./feature/forecast/forecastRoute";
 import { createHealthRoute } from "./feature/health/healthRoute";
+import type { ForecastKeeper } from "./feature/ingest/forecastKeeper";
 import type { Landings } from "./feature/landings/landings";
 import { createWebRoute } from "./feature/web/webRoute";
 import type { Coastline } from "./infra/coast/coastline";
@@ -29,6 +30,7 @@ type Dependencies = {
   coastline: Coastline;
   forecaster: Forecaster;
   landings: Landings;
+  keeper: ForecastKeeper;
   wakeAlertJob(): void;
   now: Now;
   log: Log;

@@ -29,7 +29,7 @@ export type Settings = {
   corsOrigins: string[];
 };
 
-export type Environment = Record<string, string | undefined>;
+type Environment = Record<string, string | undefined>;
 
 const IN_MEMORY = ":memory:";
 const HAS_SCHEME = /^[a-z][a-z0-9+.-]*:\/\//i;
@@ -155,4 +155,8 @@ export function readSettings(env: Environment): Settings {
   };
   if (values.NODE_ENV === "production") refuseMakeBelieve(settings);
   return settings;
+}
+
+export function isRealSource(source: ForecastSource): source is SourceLocation {
+  return source.kind === "path" || source.kind === "url";
 }

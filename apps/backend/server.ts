@@ -7,11 +7,15 @@ import { getRequestListener } from "@hono/node-server";
 import { createApi } from "./app";
 import type { Settings } from "./config";
 import { createAlertJob } from "./feature/alert/alertJob";
+import { createForecaster } from "./feature/forecast/forecaster";
+import { createPredictedSea } from "./feature/forecast/predictedSea";
+import { openLandings } from "./feature/landings/landings";
+import { loadCoastline } from "./infra/coast/loadCoastline";
 import { clockAt, type Now } from "./lib/clock";
 import { describeError } from "./lib/describeError";
 import { type Log, stderrLog } from "./lib/log";
 import { Refusal } from "./lib/refusal";
-import { openServices } from "./services";
+import { madeUpSea, openStore } from "./services";
 
 /** How long a request in hand may hold up a stop. */
 const STOP_GRACE_MS = 3000;
@@ -41,23 +45,40 @@ export async function startServer(
   settings: Settings,
   { log = stderrLog, now = clockAt(settings.fixedNowMs) }: { log?: Log; now?: Now } = {},
 ): Promise<RunningServer> {
-  const services = await openServices(settings, now, log);
-  const { database, forecaster } = services;
+  const coastline = loadCoastline();
+  const landings = openLandings(settings.landingsDir);
+  const sampleSea = madeUpSea(settings.forecastSource, coastline);
+  const store = await openStore({ settings, coastline, now, log });
+  const { database, keeper } = store;
+
+  const sea = sampleSea ?? createPredictedSea(keeper.weather, coastline);
+  const forecaster = createForecaster({ sea, landings, now });
   const alertJob = createAlertJob({ database, forecastAt: forecaster.forecastAt, now, log });
-  const api = createApi({ ...services, settings, wakeAlertJob: alertJob.wake, now, log });
+  const api = createApi({
+    settings,
+    database,
+    coastline,
+    forecaster,
+    landings,
+    keeper,
+    wakeAlertJob: alertJob.wake,
+    now,
+    log,
+  });
   const server = createServer(getRequestListener(api.fetch));
 
   const url = await listen(server, settings).catch(async (error) => {
-    await services.close();
+    await store.close();
     throw error;
   });
+  keeper.start();
   alertJob.start();
 
   return {
     url,
     async stop() {
-      await Promise.all([close(server), alertJob.stop()]);
-      await services.close();
+      await Promise.all([close(server), alertJob.stop(), keeper.stop()]);
+      await store.close();
     },
   };
 }

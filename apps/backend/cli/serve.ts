@@ -1,6 +1,6 @@
 import { once } from "node:events";
 
-import type { Settings } from "../config";
+import { isRealSource, type Settings } from "../config";
 import { startServer } from "../server";
 
 /** Serves until a signal says to stop. */
@@ -12,8 +12,7 @@ export async function serve(settings: Settings): Promise<void> {
 
   const server = await startServer(settings);
   console.log(`Ocean Conditions is at ${server.url}`);
-  const { kind } = settings.forecastSource;
-  if (kind === "sample" || kind === "standIn") {
+  if (!isRealSource(settings.forecastSource)) {
     console.log(
       "The weather is a sample. For a forecast, set FORECAST_SOURCE to GRIB2 model files.",
     );
