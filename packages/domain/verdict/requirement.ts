@@ -84,5 +84,9 @@ export type Requirement = {
 
 /** 0 at `zeroAt`, 1 at `oneAt`, straight between them and level beyond. */
 export function ramp(value: number, zeroAt: number, oneAt: number): number {
-  return Math.max(0, Math.min(1, (value - zeroAt) / (oneAt - zeroAt)));
+  const share = (value - zeroAt) / (oneAt - zeroAt);
+  // Comparisons, since calls to Math.min and Math.max are slow without a JIT.
+  if (share <= 0) return 0;
+  if (share >= 1) return 1;
+  return share;
 }
