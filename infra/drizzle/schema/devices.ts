@@ -5,6 +5,7 @@ import {
   json,
   pgTable,
   primaryKey,
+  real,
   text,
   timestamp,
   uuid,
@@ -34,13 +35,15 @@ export const alertPrefs = pgTable(
       .references(() => devices.id, { onDelete: "cascade" }),
     prefs: json("prefs").$type<AlertPrefs>().notNull(),
     pushToken: text("push_token"),
+    /** The first spot's. Devices that are due together go in this order, and so share forecasts. */
+    lat: real("lat").notNull().default(0),
     /** Null while there is nothing to send. */
     alertsDueAt: timestamp("alerts_due_at", { withTimezone: true }),
     digestDueAt: timestamp("digest_due_at", { withTimezone: true }),
   },
   (table) => [
-    index("alert_prefs_alerts_due_at").on(table.alertsDueAt),
-    index("alert_prefs_digest_due_at").on(table.digestDueAt),
+    index("alert_prefs_alerts_due_at").on(table.alertsDueAt, table.lat),
+    index("alert_prefs_digest_due_at").on(table.digestDueAt, table.lat),
   ],
 );
 

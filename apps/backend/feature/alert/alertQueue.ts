@@ -34,7 +34,7 @@ export function takeDueDevices(
     .from(alertPrefs)
     .innerJoin(devices, eq(devices.id, deviceId))
     .where(lte(alertPrefs[queue], new Date(nowMs)))
-    .orderBy(asc(alertPrefs[queue]))
+    .orderBy(asc(alertPrefs[queue]), asc(alertPrefs.lat))
     .limit(BATCH_SIZE)
     .for("update", { of: alertPrefs, skipLocked: true });
 }

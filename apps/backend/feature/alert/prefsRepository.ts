@@ -27,7 +27,7 @@ export async function savePrefs(
 ): Promise<void> {
   const spots = sent.spots.filter((spot) => sent.spotIds.includes(spot.id));
   const prefs = { ...sent, spots, spotIds: [...new Set(sent.spotIds)] };
-  const row = { prefs, pushToken, ...dueAt(nowMs) };
+  const row = { prefs, pushToken, lat: spots[0]?.lat ?? 0, ...dueAt(nowMs) };
   await database
     .insert(alertPrefs)
     .values({ deviceId, ...row })
