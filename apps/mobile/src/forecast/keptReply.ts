@@ -81,6 +81,14 @@ export async function keepCurrent<Value>(reply: KeptReply<Value>): Promise<boole
   return true;
 }
 
+/** The reply for code outside a screen. Throws what went wrong if there is none to be had. */
+export async function currentValue<Value>(reply: KeptReply<Value>): Promise<Value> {
+  await keepCurrent(reply);
+  const state = queryCache.getQueryState<Kept<Value>>([KEPT, reply.key]);
+  if (!state?.data) throw state?.error;
+  return state.data.value;
+}
+
 /** Forgets every reply but these. */
 export async function keepOnly(wanted: readonly { key: string }[]): Promise<void> {
   const rows = new Set(wanted.map(({ key }) => STORAGE_PREFIX + key));
