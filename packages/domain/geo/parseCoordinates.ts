@@ -1,7 +1,10 @@
 import { DECIMAL_PATTERN, parseTypedNumber, plainCharacters } from "../units/parseNumber";
+import { roundTo } from "../units/units";
 import type { Position } from "./position";
 
 export type Axis = keyof Position;
+
+export type TypedPosition = Record<Axis, string>;
 
 export type CoordinateProblem =
   | "empty"
@@ -65,7 +68,7 @@ function degreesOn(axis: Axis, text: string): number | CoordinateProblem {
   return Math.abs(angle.degrees) > LIMITS[axis] ? "outOfRange" : angle.degrees;
 }
 
-function cutsAt(separator: RegExp, text: string): Record<Axis, string>[] {
+function cutsAt(separator: RegExp, text: string): TypedPosition[] {
   return [...text.matchAll(separator)].flatMap(({ index, 0: mark }) => {
     const end = index + mark.length;
     const first = text.slice(0, /[NSEW]/.test(mark) ? end : index).trim();
@@ -78,7 +81,7 @@ function cutsAt(separator: RegExp, text: string): Record<Axis, string>[] {
 }
 
 /** The two halves of a pair typed or pasted into one field; null if the text is not a pair. */
-export function splitPair(typed: string): Record<Axis, string> | "ambiguous" | null {
+export function splitPair(typed: string): TypedPosition | "ambiguous" | null {
   if (typed.length > LONGEST_TEXT) return null;
   const text = tidy(typed);
   const [cut, ...others] =
@@ -92,7 +95,7 @@ export function splitPair(typed: string): Record<Axis, string> | "ambiguous" | n
  * Reads a latitude and a longitude as people type them: "-23,13", "33.9 S", "33° 54′ S".
  * A pair in either field stands for both.
  */
-export function parsePosition(typed: Record<Axis, string>): ParsedPosition {
+export function parsePosition(typed: TypedPosition): ParsedPosition {
   const pairs = { lat: splitPair(typed.lat), lon: splitPair(typed.lon) };
   const pair = [pairs.lat, pairs.lon].find((found) => found !== null && found !== "ambiguous");
 
@@ -109,4 +112,9 @@ export function parsePosition(typed: Record<Axis, string>): ParsedPosition {
     ok: false,
     problems: { ...(typeof lat === "string" && { lat }), ...(typeof lon === "string" && { lon }) },
   };
+}
+
+/** The text that stands for a position in the two fields. Five decimals is about a metre. */
+export function typedPosition({ lat, lon }: Position, decimals = 5): TypedPosition {
+  return { lat: String(roundTo(lat, decimals)), lon: String(roundTo(lon, decimals)) };
 }

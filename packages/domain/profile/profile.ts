@@ -1,7 +1,7 @@
 import { z } from "zod";
 
-import { ACTIVITIES } from "../activity/activity";
-import { unitsSchema } from "../units/units";
+import { ACTIVITIES, type Activity } from "../activity/activity";
+import { METRIC_UNITS, type Units, unitsSchema } from "../units/units";
 
 export const profileSchema = z.object({
   id: z.string(),
@@ -17,3 +17,17 @@ export const profileSchema = z.object({
 });
 
 export type Profile = z.infer<typeof profileSchema>;
+
+export type Home = Pick<Profile, "homeLat" | "homeLon" | "regionId" | "locationSource">;
+
+const US_REGIONS = ["socal", "norcal", "hawaii", "florida", "us-northeast"];
+
+/** What onboarding offers first. */
+export function usualUnitsIn(regionId: string): Units {
+  return US_REGIONS.includes(regionId) ? { height: "ft", temp: "F", wind: "kn" } : METRIC_UNITS;
+}
+
+/** Adds or removes a favourite, keeping the order of the tabs. */
+export function toggleFavourite(favourites: readonly Activity[], activity: Activity): Activity[] {
+  return ACTIVITIES.filter((each) => favourites.includes(each) !== (each === activity));
+}

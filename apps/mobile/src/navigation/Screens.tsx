@@ -8,9 +8,16 @@ import { ACTIVITIES } from "@packages/domain/activity/activity";
 import { useAlertUpkeep } from "../alerts/useAlertUpkeep";
 import { ActivityPage } from "../components/activity/ActivityPage";
 import { AlertsPage } from "../components/alerts/AlertsPage";
+import { EventLogPage } from "../components/settings/EventLogPage";
+import { HomeLocationPage } from "../components/settings/HomeLocationPage";
+import { SettingsScreen } from "../components/settings/SettingsScreen";
 import { SpotDetailPage } from "../components/spotDetail/SpotDetailPage";
+import { SpotFormPage } from "../components/spots/SpotFormPage";
+import { SpotsPage } from "../components/spots/SpotsPage";
 import { TodayPage } from "../components/today/TodayPage";
+import { UpgradePage } from "../components/upgrade/UpgradePage";
 import { useForecastUpkeep } from "../forecast/useForecastUpkeep";
+import { recordScreen } from "../reporting/eventLog";
 import { usePalette } from "../theme/usePalette";
 import { browserPaths } from "./browserPaths";
 import { navigationRef, type StackRoutes, type TabRoutes } from "./routes";
@@ -45,6 +52,8 @@ export function Screens(): ReactElement {
   return (
     <NavigationContainer
       ref={navigationRef}
+      onReady={recordScreen}
+      onStateChange={recordScreen}
       linking={browserPaths}
       documentTitle={{ enabled: false }}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.page } }}
@@ -53,6 +62,12 @@ export function Screens(): ReactElement {
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="SpotDetail" component={SpotDetailPage} />
         <Stack.Screen name="Alerts" component={AlertsPage} />
+        <Stack.Screen name="Spots" component={SpotsPage} />
+        <Stack.Screen name="SpotForm" component={SpotFormPage} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="HomeLocation" component={HomeLocationPage} />
+        <Stack.Screen name="EventLog" component={EventLogPage} />
+        <Stack.Screen name="Upgrade" component={UpgradePage} />
       </Stack.Navigator>
       <Upkeep />
     </NavigationContainer>

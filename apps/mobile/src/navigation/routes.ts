@@ -13,7 +13,7 @@ export type StackRoutes = {
   SpotForm: { spotId?: string; activity?: Activity } | undefined;
   Alerts: undefined;
   Settings: undefined;
-  HomeLocation: undefined;
+  HomeLocation: { start: "regions" } | undefined;
   EventLog: undefined;
   Upgrade: undefined;
 };

@@ -26,5 +26,6 @@ jest.mock("react-native-maps", () => ({
   __esModule: true,
   default: "GoogleMapView",
   Marker: "GoogleMapMarker",
+  Polygon: "GoogleMapPolygon",
   PROVIDER_GOOGLE: "google",
 }));

@@ -6,6 +6,13 @@ export const shell = {
   refresh: "Refresh",
   tryAgain: "Try again",
   saveFailed: "That change was not saved. Free some storage on this device and try again.",
+  save: "Save",
+  leave: {
+    title: "Discard your changes?",
+    message: "What you entered here has not been saved.",
+    discard: "Discard",
+    stay: "Keep editing",
+  },
   server: {
     timeout: "The server took too long to answer.",
     offline: "No connection to the server.",

@@ -1,1 +1,25 @@
-export const upgrade = {} as const;
+export const upgrade = {
+  title: "Upgrade",
+  plan: "Annual plan",
+  price: "{{price}} a year",
+  yourPlan: "Your plan",
+  sandbox: "Sandbox purchase: no store is connected, and nothing is charged.",
+  feature: {
+    days: "The full {{days}}-day forecast on every activity tab",
+    swell: "Swell alerts when waves pass your threshold",
+    visibility: "Dive alerts when visibility reaches your minimum",
+    beach: "Beach alerts when a good window is forecast",
+    digest: "A morning digest naming the day's best activity",
+  },
+  status: {
+    free: "Free plan: {{days}} days of forecast",
+    active: "Subscribed",
+    activeUntil: "Subscribed until {{date}}",
+    lapsed: "Your plan has ended: back to {{days}} days of forecast",
+  },
+  datePattern: "D MMMM YYYY",
+  buy: "Buy",
+  restore: "Restore",
+  nothingToRestore: "There is no current purchase to restore.",
+  failed: "That did not go through, and nothing was changed. Try again.",
+} as const;

@@ -5,6 +5,7 @@ import { loadDeviceStores, type UnreadableStore } from "../../repositories/devic
 import { useObserved } from "../../repositories/observable";
 import { profileStore } from "../../repositories/profileStore";
 import { useTypeface } from "../../theme/useTypeface";
+import { OnboardingPage } from "../onboarding/OnboardingPage";
 import { UnreadableDataPage } from "./UnreadableDataPage";
 
 /** Reads what is on the phone, then opens onboarding or the app. */
@@ -17,5 +18,5 @@ export function Launch(): ReactElement | null {
 
   if (!typefaceReady || !unreadable) return null;
   if (unreadable[0]) return <UnreadableDataPage store={unreadable[0]} onRetry={load} />;
-  return profile?.onboarded ? <Screens /> : null;
+  return profile?.onboarded ? <Screens /> : <OnboardingPage />;
 }

@@ -9,6 +9,7 @@ import { translator } from "@packages/i18n/translator";
 
 import { queryCache } from "../../api/queryCache";
 import { usePalette } from "../../theme/usePalette";
+import { CrashBarrier } from "./CrashBarrier";
 import { Launch } from "./Launch";
 
 export function OceanApp(): ReactElement {
@@ -19,7 +20,9 @@ export function OceanApp(): ReactElement {
         <I18nextProvider i18n={translator}>
           <QueryClientProvider client={queryCache}>
             <StatusBar style="auto" />
-            <Launch />
+            <CrashBarrier>
+              <Launch />
+            </CrashBarrier>
           </QueryClientProvider>
         </I18nextProvider>
       </SafeAreaProvider>

@@ -1,0 +1,1 @@
+export const MAP_TEST_IDS = { google: "map.google", pin: "map.pin" } as const;
