@@ -6,7 +6,8 @@ import { readSettings } from "@apps/backend/config";
 import { describeError } from "@apps/backend/lib/describeError";
 import { startServer } from "@apps/backend/server";
 
-import { EXPO_CLI, EXPO_ENV, MOBILE_DIR } from "./build/expo";
+import { EXPO_CLI, EXPO_ENV } from "./build/expo";
+import { MOBILE_DIR } from "./build/places";
 
 const DEFAULTS = {
   HOST: "0.0.0.0",

@@ -1,7 +1,3 @@
-import { fileURLToPath } from "node:url";
-
-export const MOBILE_DIR = fileURLToPath(new URL("../../apps/mobile", import.meta.url));
-
 /** Run with Node, which needs no shell on any system. */
 export const EXPO_CLI = "node_modules/expo/bin/cli";
 

@@ -4,9 +4,9 @@ import { createHash } from "node:crypto";
 import { existsSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 
-import { EXPO_CLI, EXPO_ENV, MOBILE_DIR } from "./expo";
+import { EXPO_CLI, EXPO_ENV } from "./expo";
+import { MOBILE_DIR, ROOT } from "./places";
 
-const ROOT = join(MOBILE_DIR, "../..");
 const STAMP = join(MOBILE_DIR, "dist/.inputs");
 const NOT_INPUT = /^(\..*|node_modules|dist|android|ios|test|.*\.test\.tsx?)$/;
 

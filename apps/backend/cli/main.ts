@@ -1,6 +1,7 @@
-import { Command, InvalidArgumentError, Option } from "commander";
+#!/usr/bin/env node
+import { Command, InvalidArgumentError } from "commander";
 
-import { ACTIVITIES } from "@packages/domain/activity/activity";
+import { ACTIVITIES, type Activity } from "@packages/domain/activity/activity";
 import { FREE_DAYS, SUBSCRIBER_DAYS } from "@packages/domain/plan/entitlement";
 import { parseTypedNumber } from "@packages/domain/units/parseNumber";
 
@@ -21,6 +22,12 @@ function numberOption({ min, max, unit, isWhole }: NumberRule): (text: string) =
     }
     return value;
   };
+}
+
+function activityOption(text: string): Activity {
+  const activity = ACTIVITIES.find((known) => known === text.trim().toLowerCase());
+  if (!activity) throw new InvalidArgumentError(`Give one of ${ACTIVITIES.join(", ")}.`);
+  return activity;
 }
 
 // A command's code loads only when it runs, which keeps --help and a mistyped option quick.
@@ -47,7 +54,7 @@ program
   .description("say whether it is worth going to the open shore nearest a point")
   .requiredOption("--lat <latitude>", 'such as 37.77 or "33.9 S"')
   .requiredOption("--lon <longitude>", 'such as -122.42 or "151.3 E"')
-  .addOption(new Option("--activity <name>", "only this one").choices(ACTIVITIES))
+  .option("--activity <name>", `only one of ${ACTIVITIES.join(", ")}`, activityOption)
   .option(
     "--facing <degrees>",
     "the direction out to sea (default: the shore's)",
