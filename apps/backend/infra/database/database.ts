@@ -2,7 +2,7 @@ import { fileURLToPath } from "node:url";
 
 import type { PgDatabase, PgQueryResultHKT } from "drizzle-orm/pg-core";
 
-/** Drizzle on either engine, or a transaction. `execute` gives each engine's own result shape. */
+/** Drizzle on either engine, or a transaction. */
 export type Database = PgDatabase<PgQueryResultHKT>;
 
 export type DatabaseConnection = { database: Database; close(): Promise<void> };

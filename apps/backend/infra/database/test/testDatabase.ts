@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { sql } from "drizzle-orm";
-import postgres from "postgres";
+import { Pool } from "pg";
 
 import { connectDatabase } from "../connectDatabase";
 
@@ -10,15 +10,15 @@ const serverUrl = process.env.TEST_DATABASE_URL;
 /** Makes an empty database on the TEST_DATABASE_URL server. Without one, `url` is null. */
 export async function createScratchDatabase() {
   if (!serverUrl) return { url: null, drop: async () => {} };
-  const admin = postgres(serverUrl, { max: 1, onnotice() {} });
+  const admin = new Pool({ connectionString: serverUrl });
   const name = `test_${randomUUID().replaceAll("-", "")}`;
-  await admin`create database ${admin(name)}`;
+  await admin.query(`create database ${name}`);
   const url = new URL(serverUrl);
   url.pathname = name;
   return {
     url: url.href,
     async drop() {
-      await admin`drop database ${admin(name)} with (force)`;
+      await admin.query(`drop database ${name} with (force)`);
       await admin.end();
     },
   };
