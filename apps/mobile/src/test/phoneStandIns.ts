@@ -1,5 +1,6 @@
 // Stand-ins for the native modules that the whole app needs. A test may mock any of them again.
 import { configure } from "@testing-library/react-native";
+import { NativeModules } from "react-native";
 
 configure({ asyncUtilTimeout: 10_000 });
 
@@ -20,7 +21,7 @@ jest.mock("expo-font", () => ({
 }));
 jest.mock("expo-crypto", () => {
   const { randomBytes, randomUUID } = require("node:crypto");
-  return { randomUUID, getRandomBytes: (count) => new Uint8Array(randomBytes(count)) };
+  return { randomUUID, getRandomBytesAsync: async (count) => new Uint8Array(randomBytes(count)) };
 });
 jest.mock("react-native-maps", () => ({
   __esModule: true,
@@ -29,3 +30,10 @@ jest.mock("react-native-maps", () => ({
   Polygon: "GoogleMapPolygon",
   PROVIDER_GOOGLE: "google",
 }));
+jest.mock("expo-secure-store", () => require("../alerts/test/fakePhone").secureStore);
+jest.mock("expo-file-system", () => require("../alerts/test/fakePhone").fileSystem);
+jest.mock("expo-notifications", () => require("../alerts/test/fakePhone").notifications);
+beforeEach(() => require("../alerts/test/fakePhone").resetPhone());
+for (const dialog of ["Date", "Time", "MaterialDate", "MaterialTime"]) {
+  NativeModules[`RNC${dialog}Picker`] = { open: jest.fn(), dismiss: jest.fn() };
+}

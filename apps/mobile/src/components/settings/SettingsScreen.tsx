@@ -7,6 +7,7 @@ import { regionById } from "@packages/domain/region/region";
 import type { ScreenProps } from "../../navigation/routes";
 import { setReporting } from "../../reporting/eventLog";
 import { useProfile } from "../../repositories/profileStore";
+import { DeleteAlertDataRow } from "../alerts/DeleteAlertDataRow";
 import { BackHeader } from "../common/BackHeader";
 import { InfoRow } from "../common/InfoRow";
 import { LinkRow } from "../common/LinkRow";
@@ -59,6 +60,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactEl
           />
         ))}
         <LinkRow label={t("log.title")} onPress={() => navigation.navigate("EventLog")} />
+        <DeleteAlertDataRow />
       </RowGroup>
       <RowGroup title={t("credits.title")}>
         {CREDITS.map((source) => (

@@ -9,18 +9,16 @@ type UnitsFieldsProps = { units: Units; onChange(units: Units): void };
 
 export function UnitsFields({ units, onChange }: UnitsFieldsProps): ReactElement[] {
   const { t } = useTranslation("settings");
-  return unitsSchema
-    .keyof()
-    .options.map((measure) => (
-      <ChoiceChips
-        key={measure}
-        label={t(`units.${measure}`)}
-        choices={unitsSchema.shape[measure].options.map((value) => ({
-          value,
-          label: t(`units.name.${value}`),
-        }))}
-        chosen={units[measure]}
-        onPress={(unit) => onChange({ ...units, [measure]: unit })}
-      />
-    ));
+  return unitsSchema.keyof().options.map((measure) => (
+    <ChoiceChips
+      key={measure}
+      label={t(`units.${measure}`)}
+      choices={unitsSchema.shape[measure].options.map((value) => ({
+        value,
+        label: t(`units.name.${value}`),
+      }))}
+      chosen={units[measure]}
+      onPress={(unit) => onChange({ ...units, [measure]: unit })}
+    />
+  ));
 }
