@@ -2,9 +2,9 @@ import type { Forecast } from "@packages/domain/forecast/forecast";
 
 import type { WeatherQuery } from "./weatherSource";
 
-export type SeaQuery = Omit<WeatherQuery, "waterfront"> & { spotId: string };
+type SeaQuery = Omit<WeatherQuery, "waterfront"> & { spotId: string };
 
-export type Sea = Pick<Forecast, "hours" | "tides"> & {
+type Sea = Pick<Forecast, "hours" | "tides"> & {
   sources: Omit<Forecast["sources"], "landings">;
 };
 

@@ -17,7 +17,7 @@ const MAX_FILE_BYTES = 2_000_000;
 const MAX_CATCHES = 200;
 const MAX_PROBLEMS = 20;
 
-export type FeedReport = { file: string; modifiedMs: number; rows: number; problems: string[] };
+type FeedReport = { file: string; modifiedMs: number; rows: number; problems: string[] };
 
 export type Landings = {
   /** Of the last 14 local days, newest first. Null where the region has no feed. */

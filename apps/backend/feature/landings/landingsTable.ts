@@ -13,7 +13,7 @@ const HEADINGS = {
   count: /\bcount\b/,
 };
 
-export type Column = keyof typeof HEADINGS;
+type Column = keyof typeof HEADINGS;
 
 export type TableRow = {
   line: number;
