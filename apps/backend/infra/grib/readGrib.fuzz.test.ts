@@ -77,14 +77,16 @@ test.each(Object.entries(FIELDS))(
 
 test.each(Object.entries(FIELDS))(
   "a %s message that claims the largest grid throughout stays small",
-  (_, field) => {
+  (name, field) => {
     const [run, grid, product, header, bitmap, data] = gribSections(field);
     const nodes = int(10_000_000, 4);
     grid.set(nodes, 6);
     grid.set([...int(5000, 4), ...int(2000, 4)], 30);
     header.set(nodes, 5);
     bitmap[5] = 255;
-    if (header[10] === 40) for (const at of [13, 29]) data.set([...nodes, ...int(1, 4)], at);
+    const height = name.endsWith("row") ? 1 : 2;
+    const size = [...int(10_000_000 / height, 4), ...int(height, 4)];
+    if (header[10] === 40) for (const at of [13, 29]) data.set(size, at);
     else if (header[10] > 0) header.set(nodes, 31);
     expectClearErrorOrNumbers(gribMessage(field.code, [run, grid, product, header, bitmap, data]));
   },

@@ -91,8 +91,9 @@ test.each([
 });
 
 describe("JPEG 2000 packing", () => {
-  test.each(["row", "rectangle"])("keeps all 16 bits of a %s", (shape) => {
-    expect(allValues(roundTrip(imageField(shape)))).toEqual(IMAGE_VALUES);
+  test.each(["row", "longRow", "rectangle"])("keeps every bit of a %s", (shape) => {
+    const field = imageField(shape);
+    expect(allValues(roundTrip(field))).toEqual(field.values);
   });
 
   test("gives the same values when it skips code blocks", () => {

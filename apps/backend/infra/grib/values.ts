@@ -2,7 +2,7 @@ import { findPresent } from "./bitmap";
 import { damaged, GribError } from "./gribError";
 import type { GridLayout } from "./grid";
 import { unpackComplex } from "./packing/complex";
-import { unpackJpeg2000 } from "./packing/jpeg2000";
+import { unpackJpeg2000 } from "./packing/jpeg2000/unpack";
 import type { Packed, Unpacker } from "./packing/packed";
 import { unpackFloats, unpackSimple } from "./packing/simple";
 

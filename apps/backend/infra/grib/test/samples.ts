@@ -27,13 +27,23 @@ export const IMAGE_VALUES = Array.from(
   (_, nth) => (((nth * 6) % 35_900) + ((nth * nth) % 101)) / 100,
 );
 
+/** Mostly flat, so that blocks and packets are empty, and one longer than two whole packets. */
+const LONG_ROW_VALUES = Array.from(
+  { length: 65_537 },
+  (_, nth) => (nth % 16_384 < 40 ? nth % 1000 : 512) / 100,
+);
+
 /**
- * IMAGE_VALUES as 16-bit integers, which OpenJPEG's opj_compress coded with five wavelet levels:
- * as one row, the way NOAA does, and as 100 × 60.
+ * Those values in hundredths, as OpenJPEG's opj_compress coded them with five wavelet levels: in
+ * one row, the way NOAA does, or as 100 × 60.
  */
-export function imageField(shape: "row" | "rectangle"): FieldToWrite {
+export function imageField(shape: "row" | "longRow" | "rectangle"): FieldToWrite {
   const codestream = readFileSync(new URL(`${shape}.j2k`, import.meta.url));
-  return { ...sampleField(100, IMAGE_VALUES), pack: jpeg2000Packer(2, () => codestream) };
+  const field =
+    shape === "longRow"
+      ? sampleField(LONG_ROW_VALUES.length, LONG_ROW_VALUES)
+      : sampleField(100, IMAGE_VALUES);
+  return { ...field, pack: jpeg2000Packer(2, () => codestream) };
 }
 
 export function allValues(field: GribField): number[] {
