@@ -3,7 +3,7 @@ import { GOOD_FROM, gradeOf, MARGINAL_FROM } from "../grade";
 import { type Conditions, type Requirement, ramp } from "../requirement";
 import { noThunder, STRONG_WIND_KMH, waveHazard, windHazard } from "./hazards";
 
-const CLEAREST_M = 15;
+export const CLEAREST_M = 15;
 const MURKIEST_M = 1;
 const LOST_PER_WAVE_M = 4;
 const LOST_PER_KMH = 0.09;

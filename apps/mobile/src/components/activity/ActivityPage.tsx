@@ -1,16 +1,56 @@
+import { useNavigation } from "@react-navigation/native";
+import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Activity } from "@packages/domain/activity/activity";
+import { regionNear } from "@packages/domain/region/region";
+import { dotted } from "@packages/i18n/wording/words";
 
-import { PageFrame } from "../common/PageFrame";
+import { Button } from "../common/Button";
 import { TabHeader } from "../common/TabHeader";
+import { ForecastFrame } from "../verdict/ForecastFrame";
+import { ActivityDays } from "./ActivityDays";
+import { WaitingSiteCard } from "./SiteCard";
+import { useActivity } from "./useActivity";
 
+/** The frame of the Surf, Beach, Dive and Fish tabs. */
 export function ActivityPage({ activity }: { activity: Activity }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(["activity", "common"]);
+  const navigation = useNavigation();
+  const { outlooks, status, hasSpots, waiting, focus, pickFocus } = useActivity(activity);
+  const otherSites = (
+    <>
+      {!status.isLoading && waiting.map((site) => <WaitingSiteCard key={site.id} site={site} />)}
+      {!hasSpots && (
+        <Button
+          variant="secondary"
+          icon={Plus}
+          label={t(`sites.add.${activity}`)}
+          onPress={() => navigation.navigate("SpotForm", { activity })}
+        />
+      )}
+    </>
+  );
   return (
-    <PageFrame>
-      <TabHeader title={t(`activity.${activity}`)} />
-    </PageFrame>
+    <ForecastFrame status={status}>
+      <TabHeader
+        title={t(`common:activity.${activity}`)}
+        subtitle={
+          focus &&
+          dotted([
+            regionNear(focus.site)?.name ?? null,
+            focus.timeline.clock.format(focus.nowMs, "ddd HH:mm"),
+          ])
+        }
+      />
+      {focus ? (
+        <ActivityDays outlooks={outlooks} focus={focus} onPickFocus={pickFocus}>
+          {otherSites}
+        </ActivityDays>
+      ) : (
+        otherSites
+      )}
+    </ForecastFrame>
   );
 }

@@ -1,0 +1,75 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { accessSpans } from "@packages/domain/outlook/accessSpans";
+import { beachWindows, rankBeachDays } from "@packages/domain/outlook/windows";
+import { HOME_COAST_ID } from "@packages/domain/spot/site";
+import { heightText, ifKnown } from "@packages/i18n/wording/measures";
+import { clockText, spanText } from "@packages/i18n/wording/times";
+
+import { usePlanDays } from "../../repositories/entitlementStore";
+import { useProfile } from "../../repositories/profileStore";
+import { RowGroup } from "../common/RowGroup";
+import { DayTide } from "./DayTide";
+import { dayName, onDay, type SiteDayProps } from "./dayText";
+import { EmptyRow, FactRow, WindowRow } from "./rows";
+
+const RANKED_DAYS = 7;
+
+export function BeachSections({ outlook, day }: SiteDayProps): ReactElement {
+  const { t } = useTranslation(["activity", "today", "verdict"]);
+  const { units } = useProfile();
+  const planDays = usePlanDays();
+  const { site, timeline } = outlook;
+  const { clock } = timeline;
+  const when = { day: onDay({ outlook, day }) };
+  const windows = beachWindows(outlook).filter((window) => window.day === day);
+  const ranking = rankBeachDays(outlook).slice(0, RANKED_DAYS);
+  const limit = ifKnown(site.maxTideM, (metres) =>
+    t(site.id === HOME_COAST_ID ? "verdict:need.tideEstimate" : "verdict:need.tide", {
+      limit: heightText(metres, units),
+    }),
+  );
+  return (
+    <>
+      <RowGroup title={t("beach.windows", when)}>
+        {windows.map(({ low, score, ...span }) => (
+          <WindowRow
+            key={span.startMs}
+            title={spanText(span, clock)}
+            detail={t("today:tide.low", {
+              time: clockText(low.ms, clock),
+              height: heightText(low.heightM, units),
+            })}
+            score={score}
+          />
+        ))}
+        {windows.length === 0 && <EmptyRow message={t("beach.noWindows", when)} />}
+      </RowGroup>
+      <RowGroup title={t("beach.access")} footnote={limit ?? undefined}>
+        <DayTide outlook={outlook} day={day} />
+        {accessSpans(outlook, day).map((span) => (
+          <FactRow
+            key={span.startMs}
+            label={t(`verdict:access.${span.access}`)}
+            value={spanText(span, clock)}
+          />
+        ))}
+      </RowGroup>
+      <RowGroup title={t("beach.ranking")} footnote={t("beach.rankedFrom", { count: planDays })}>
+        {ranking.map((ranked, index) => (
+          <WindowRow
+            key={ranked.day}
+            title={t("beach.rank", {
+              place: index + 1,
+              day: dayName({ outlook, day: ranked.day }),
+            })}
+            detail={ranked.windows.map((window) => spanText(window, clock)).join(", ")}
+            score={ranked.score}
+          />
+        ))}
+        {ranking.length === 0 && <EmptyRow message={t("beach.noDays")} />}
+      </RowGroup>
+    </>
+  );
+}

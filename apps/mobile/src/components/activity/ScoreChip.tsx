@@ -1,0 +1,26 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import type { Rating } from "@packages/domain/verdict/grade";
+
+import { usePalette } from "../../theme/usePalette";
+import { AppText } from "../common/AppText";
+import { Glyph } from "../common/Glyph";
+import { lookOf } from "../verdict/gradeLooks";
+
+/** A score in its grade's colour and icon, where a `GradeBadge` has no room. */
+export function ScoreChip({ rating }: { rating: Rating }): ReactElement {
+  const palette = usePalette();
+  const { icon, fill, onFill } = lookOf(rating);
+  return (
+    <View
+      className="min-h-6 flex-row items-center gap-0.5 rounded-full px-1.5"
+      style={fill ? { backgroundColor: palette[fill] } : undefined}
+    >
+      <Glyph icon={icon} size={fill ? 13 : 18} tone={onFill} />
+      <AppText variant="caption" weight="semibold" tone={onFill}>
+        {rating.value}
+      </AppText>
+    </View>
+  );
+}

@@ -1,0 +1,87 @@
+import { useNavigation } from "@react-navigation/native";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { type SiteDay, tellingHour } from "@packages/domain/outlook/dayPicks";
+import type { Site } from "@packages/domain/spot/site";
+import { type Rating, UNRATED } from "@packages/domain/verdict/grade";
+import { headlineText, siteText } from "@packages/i18n/wording/headlineText";
+import { reasonTexts } from "@packages/i18n/wording/reasonText";
+import { clockText } from "@packages/i18n/wording/times";
+import { dotted } from "@packages/i18n/wording/words";
+
+import { useProfile } from "../../repositories/profileStore";
+import { activityIds } from "../../testing/activityIds";
+import { AppText } from "../common/AppText";
+import { Card } from "../common/Card";
+import { Glyph } from "../common/Glyph";
+import { Tappable } from "../common/Tappable";
+import { DiveVisibility } from "./DiveVisibility";
+import { onDay } from "./dayText";
+import { ScoredTitle } from "./ScoredTitle";
+
+type SiteLinkProps = { site: Site; rating?: Rating; children: ReactNode };
+
+function SiteLink({ site, rating, children }: SiteLinkProps): ReactElement {
+  const { t } = useTranslation("activity");
+  const navigation = useNavigation();
+  return (
+    <Card flush>
+      <Tappable
+        testID={activityIds.site(site.id)}
+        accessibilityHint={t("sites.opensDetail")}
+        onPress={() =>
+          navigation.navigate("SpotDetail", { siteId: site.id, activity: site.activity })
+        }
+        className="flex-row items-center gap-1 py-3 pr-2 pl-4"
+      >
+        <View className="flex-1 gap-0.5">
+          <ScoredTitle title={siteText(site)} rating={rating} />
+          {children}
+        </View>
+        <Glyph icon={ChevronRight} size={18} tone="quiet" />
+      </Tappable>
+    </Card>
+  );
+}
+
+export function WaitingSiteCard({ site }: { site: Site }): ReactElement {
+  const { t } = useTranslation("activity");
+  return (
+    <SiteLink site={site} rating={UNRATED}>
+      <AppText tone="quiet">{t("sites.noForecast")}</AppText>
+    </SiteLink>
+  );
+}
+
+/** A site's score for a day, with the hour that earned it. */
+export function SiteCard({ outlook, score }: SiteDay): ReactElement {
+  const { t } = useTranslation("activity");
+  const { units } = useProfile();
+  const { site, timeline, ahead } = outlook;
+  const hour = tellingHour(outlook, score);
+  const headline = hour && headlineText(outlook, hour, units);
+  const [now] = ahead;
+  // A good afternoon must not hide a hazard this minute.
+  const hidesHazard = now?.unsafe && now.conditions.day === score.day && now !== hour;
+  return (
+    <SiteLink site={site} rating={score.isOver ? undefined : score}>
+      <AppText tone="quiet">
+        {hour && headline
+          ? dotted([clockText(hour.ms, timeline.clock), headline.figure, headline.details || null])
+          : t(score.isOver ? "sites.over" : "sites.noForecast", {
+              day: onDay({ outlook, day: score.day }),
+            })}
+      </AppText>
+      {hour && hour.verdict !== "good" && <AppText>{reasonTexts(outlook, hour)[0]}</AppText>}
+      {hidesHazard && (
+        <AppText weight="semibold" tone="danger">
+          {t("sites.hazardNow", { hazard: reasonTexts(outlook, now)[0] ?? "" })}
+        </AppText>
+      )}
+      {site.activity === "dive" && <DiveVisibility outlook={outlook} score={score} />}
+    </SiteLink>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { answerFor } from "@packages/domain/outlook/answer";
+import { dayScores } from "@packages/domain/outlook/dayScores";
+import type { Outlook } from "@packages/domain/outlook/outlook";
+import { heightText } from "@packages/i18n/wording/measures";
+import { tideSourceText } from "@packages/i18n/wording/sourceText";
+import { clockText } from "@packages/i18n/wording/times";
+
+import { useProfile } from "../../repositories/profileStore";
+import { DayStrip } from "../activity/DayStrip";
+import { DayTide } from "../activity/DayTide";
+import { onDay } from "../activity/dayText";
+import { FactRow } from "../activity/rows";
+import { useChosenDay } from "../activity/useChosenDay";
+import { RowGroup } from "../common/RowGroup";
+import { SourceNotes } from "../verdict/SourceNotes";
+import { HourTable } from "./HourTable";
+import { VerdictCard } from "./VerdictCard";
+
+export function SiteForecast({ outlook }: { outlook: Outlook }): ReactElement {
+  const { t } = useTranslation("activity");
+  const { units } = useProfile();
+  const [day, pickDay] = useChosenDay(outlook);
+  const answer = answerFor([outlook]);
+  const { clock, tides, sources } = outlook.timeline;
+  return (
+    <>
+      {answer && <VerdictCard answer={answer} />}
+      <DayStrip outlook={outlook} scores={dayScores(outlook)} day={day} onPick={pickDay} />
+      <RowGroup
+        title={t("detail.tide", { day: onDay({ outlook, day }) })}
+        footnote={sources.tide ? tideSourceText(sources.tide) : undefined}
+      >
+        <DayTide outlook={outlook} day={day} />
+        {tides
+          .filter(({ ms }) => clock.dayOf(ms) === day)
+          .map(({ ms, type, heightM }) => (
+            <FactRow
+              key={ms}
+              label={t(`detail.${type}`, { time: clockText(ms, clock) })}
+              value={heightText(heightM, units)}
+            />
+          ))}
+      </RowGroup>
+      <HourTable outlook={outlook} day={day} />
+      <SourceNotes outlooks={[outlook]} />
+    </>
+  );
+}
