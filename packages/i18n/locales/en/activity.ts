@@ -17,7 +17,8 @@ export const activity = {
   sites: {
     title: "Best {{day}}",
     opensDetail: "Opens the spot's hours and tide",
-    over: "No hours left {{day}}",
+    over: "The day is over here",
+    at: "At {{time}}",
     noForecast: "No forecast for this day on this device",
     hazardNow: "Now · {{hazard}}",
     add: {
@@ -35,7 +36,8 @@ export const activity = {
     title: "Hour by hour {{day}}",
     earlier: "Earlier hour",
     later: "Later hour",
-    hint: "Slide along a chart to read an hour. Arrows point where the swell and wind go to. Shaded hours are never recommended.",
+    hint: "Slide along a chart to read an hour. Arrows point where the swell and wind go to.",
+    shaded: "Shaded hours are never recommended.",
     unusable: "Outside beach hours",
     time: "Time",
     waves: "Waves",
@@ -81,7 +83,6 @@ export const activity = {
     low: "Low {{time}}",
     tide: "Tide {{day}}",
     openWater: "Surf height is open-water wave height, not the height of the breaking face.",
-    shaded: "Shaded hours are never recommended.",
     gone: "This spot is no longer in your list.",
     toTab: "Go to {{activity}}",
   },

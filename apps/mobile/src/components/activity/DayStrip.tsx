@@ -73,7 +73,7 @@ export function DayStrip({ outlook, scores, day, onPick }: DayStripProps): React
   const days = Array.from({ length: SUBSCRIBER_DAYS }, (_, index) => today + index);
   return (
     <View className="-mx-4">
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+      <ScrollView horizontal>
         <View role="radiogroup" aria-label={t("days.label")} className="flex-row gap-1.5 px-4">
           {days.map((each, index) => {
             const score = scores.find((known) => known.day === each);

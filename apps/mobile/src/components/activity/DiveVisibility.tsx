@@ -14,18 +14,18 @@ import { useProfile } from "../../repositories/profileStore";
 import { usePalette } from "../../theme/usePalette";
 import { AppText } from "../common/AppText";
 import { lookOf } from "../verdict/gradeLooks";
-import { dayName } from "./dayText";
+import { dayName, ungradedText } from "./dayText";
 
 function RangeBar({ label, hour }: { label: string; hour: GradedHour | null }): ReactElement {
-  const { t } = useTranslation(["activity", "verdict"]);
+  const { t } = useTranslation("verdict");
   const { units } = useProfile();
   const palette = usePalette();
   const range = hour && visibilityOf(hour.conditions);
-  const darkness = hour?.usable === false ? t("dark") : null;
+  const caveat = hour?.unsafe ? t("standing.unsafe") : hour && ungradedText(hour);
   return (
     <View className="flex-row items-center gap-2">
       <AppText variant="caption" className="w-[30%]">
-        {dotted([label, hour?.unsafe ? t("verdict:standing.unsafe") : darkness])}
+        {dotted([label, caveat])}
       </AppText>
       <View className="h-2 flex-1 rounded-full bg-hairline">
         {range && (
@@ -40,7 +40,7 @@ function RangeBar({ label, hour }: { label: string; hour: GradedHour | null }): 
         )}
       </View>
       <AppText variant="caption" weight="medium" className="w-[24%] text-right">
-        {ifKnown(range, (known) => visibilityText(known, units)) ?? t("verdict:measured.none")}
+        {ifKnown(range, (known) => visibilityText(known, units)) ?? t("measured.none")}
       </AppText>
     </View>
   );

@@ -4,13 +4,13 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import type { SiteHour } from "@packages/domain/outlook/answer";
 import { type SiteDay, tellingHour } from "@packages/domain/outlook/dayPicks";
 import type { Site } from "@packages/domain/spot/site";
 import { type Rating, UNRATED } from "@packages/domain/verdict/grade";
 import { headlineText, siteText } from "@packages/i18n/wording/headlineText";
 import { reasonTexts } from "@packages/i18n/wording/reasonText";
 import { clockText } from "@packages/i18n/wording/times";
-import { dotted } from "@packages/i18n/wording/words";
 
 import { useProfile } from "../../repositories/profileStore";
 import { activityIds } from "../../testing/activityIds";
@@ -19,7 +19,6 @@ import { Card } from "../common/Card";
 import { Glyph } from "../common/Glyph";
 import { Tappable } from "../common/Tappable";
 import { DiveVisibility } from "./DiveVisibility";
-import { onDay } from "./dayText";
 import { ScoredTitle } from "./ScoredTitle";
 
 type SiteLinkProps = { site: Site; rating?: Rating; children: ReactNode };
@@ -56,26 +55,38 @@ export function WaitingSiteCard({ site }: { site: Site }): ReactElement {
   );
 }
 
+function HourFacts({ outlook, hour }: SiteHour): ReactElement {
+  const { t } = useTranslation("activity");
+  const { figure, details } = headlineText(outlook, hour, useProfile().units);
+  return (
+    <>
+      <View className="flex-row flex-wrap gap-x-1.5">
+        <AppText tone="quiet">
+          {t("sites.at", { time: clockText(hour.ms, outlook.timeline.clock) })}
+        </AppText>
+        {figure !== null && <AppText weight="semibold">{figure}</AppText>}
+        <AppText tone="quiet">{details}</AppText>
+      </View>
+      {hour.verdict !== "good" && <AppText>{reasonTexts(outlook, hour)[0]}</AppText>}
+    </>
+  );
+}
+
 /** A site's score for a day, with the hour that earned it. */
 export function SiteCard({ outlook, score }: SiteDay): ReactElement {
   const { t } = useTranslation("activity");
-  const { units } = useProfile();
-  const { site, timeline, ahead } = outlook;
+  const { site, ahead } = outlook;
   const hour = tellingHour(outlook, score);
-  const headline = hour && headlineText(outlook, hour, units);
   const [now] = ahead;
   // A good afternoon must not hide a hazard this minute.
   const hidesHazard = now?.unsafe && now.conditions.day === score.day && now !== hour;
   return (
     <SiteLink site={site} rating={score.isOver ? undefined : score}>
-      <AppText tone="quiet">
-        {hour && headline
-          ? dotted([clockText(hour.ms, timeline.clock), headline.figure, headline.details || null])
-          : t(score.isOver ? "sites.over" : "sites.noForecast", {
-              day: onDay({ outlook, day: score.day }),
-            })}
-      </AppText>
-      {hour && hour.verdict !== "good" && <AppText>{reasonTexts(outlook, hour)[0]}</AppText>}
+      {hour ? (
+        <HourFacts outlook={outlook} hour={hour} />
+      ) : (
+        <AppText tone="quiet">{t(score.isOver ? "sites.over" : "sites.noForecast")}</AppText>
+      )}
       {hidesHazard && (
         <AppText weight="semibold" tone="danger">
           {t("sites.hazardNow", { hazard: reasonTexts(outlook, now)[0] ?? "" })}

@@ -9,24 +9,21 @@ import { useProfile } from "../../repositories/profileStore";
 import { AppText } from "../common/AppText";
 import { Card } from "../common/Card";
 import { HeadlineRow } from "../verdict/HeadlineRow";
-import type { SiteDayProps } from "./dayText";
+import { type SiteDayProps, ungradedText } from "./dayText";
 import { ScoredTitle } from "./ScoredTitle";
 
-/** The present conditions, whichever day is chosen. After dark only a hazard is graded. */
+/** The present conditions, whichever day is chosen. */
 export function SurfSections({ outlook }: SiteDayProps): ReactElement | null {
   const { t } = useTranslation("activity");
   const { units } = useProfile();
   const [now] = outlook.ahead;
   if (!now) return null;
-  const isGraded = now.usable || now.unsafe;
+  const ungraded = ungradedText(now);
   return (
     <Card accessible className="gap-0.5">
-      <ScoredTitle
-        title={dotted([t("now"), now.usable ? null : t("dark")])}
-        rating={isGraded ? now : undefined}
-      />
+      <ScoredTitle title={dotted([t("now"), ungraded])} rating={ungraded ? undefined : now} />
       <HeadlineRow {...headlineText(outlook, now, units)} />
-      {isGraded && now.verdict !== "good" && <AppText>{reasonTexts(outlook, now)[0]}</AppText>}
+      {!ungraded && now.verdict !== "good" && <AppText>{reasonTexts(outlook, now)[0]}</AppText>}
     </Card>
   );
 }

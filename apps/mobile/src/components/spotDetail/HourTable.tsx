@@ -17,7 +17,7 @@ import { clockText } from "@packages/i18n/wording/times";
 
 import { useProfile } from "../../repositories/profileStore";
 import { waveText } from "../activity/charts/series";
-import { onDay, ratingText, type SiteDayProps } from "../activity/dayText";
+import { onDay, ratingText, type SiteDayProps, shadeNote, ungradedText } from "../activity/dayText";
 import { ScoreChip } from "../activity/ScoreChip";
 import { SkyGlyph } from "../activity/SkyGlyph";
 import { AppText } from "../common/AppText";
@@ -47,7 +47,7 @@ function Cell({
 function HourRow({ outlook, hour }: { outlook: Outlook; hour: GradedHour }): ReactElement {
   const { t } = useTranslation(["activity", "verdict"]);
   const { units } = useProfile();
-  const { readings, isLight } = hour.conditions;
+  const { readings } = hour.conditions;
   const time = clockText(hour.ms, outlook.timeline.clock);
   const swell = [
     ifKnown(readings.swellPeriodS, periodText),
@@ -60,9 +60,9 @@ function HourRow({ outlook, hour }: { outlook: Outlook; hour: GradedHour }): Rea
   ];
   const air = ifKnown(readings.airTempC, (celsius) => tempText(celsius, units));
   const tide = ifKnown(readings.seaLevelM, (metres) => heightText(metres, units));
-  const isGraded = hour.usable || hour.unsafe;
+  const ungraded = ungradedText(hour);
   const said = {
-    time: [time, isGraded ? ratingText(hour) : t(isLight ? "hourly.unusable" : "dark")],
+    time: [time, ungraded ?? ratingText(hour)],
     waves,
     wind,
     weather: [ifKnown(readings.weatherCode, skyText), air],
@@ -79,8 +79,8 @@ function HourRow({ outlook, hour }: { outlook: Outlook; hour: GradedHour }): Rea
       aria-label={spoken.join(". ")}
       className={`${ROW} ${hour.usable ? "" : "bg-night"}`}
     >
-      <Cell lines={isGraded ? [time] : [time, ifKnown(hour.value, String)]}>
-        {isGraded && <ScoreChip rating={hour} />}
+      <Cell lines={ungraded ? [time, ifKnown(hour.value, String)] : [time]}>
+        {!ungraded && <ScoreChip rating={hour} />}
       </Cell>
       <Cell lines={waves} />
       <Cell lines={wind} />
@@ -99,7 +99,7 @@ export function HourTable({ outlook, day }: SiteDayProps): ReactElement {
   return (
     <RowGroup
       title={t("hourly.title", { day: onDay({ outlook, day }) })}
-      footnote={t("detail.shaded")}
+      footnote={shadeNote(hours)}
     >
       <View aria-hidden className={ROW}>
         {COLUMNS.map((column) => (

@@ -13,7 +13,7 @@ import { AppText } from "../../common/AppText";
 import { IconButton } from "../../common/IconButton";
 import { RowGroup } from "../../common/RowGroup";
 import { GradeBadge } from "../../verdict/GradeBadge";
-import { onDay, type SiteDayProps } from "../dayText";
+import { onDay, type SiteDayProps, shadeNote, ungradedText } from "../dayText";
 import { slotAt } from "./chartLayout";
 import { HourChart } from "./HourChart";
 import { SERIES } from "./series";
@@ -48,12 +48,13 @@ export function HourlyCharts({ outlook, day }: SiteDayProps): ReactElement | nul
     dayScoreOn(outlook, day).hour ??
     hours[Math.floor(hours.length / 2)];
   if (!hour) return null;
+  const ungraded = ungradedText(hour);
   const earlier = hours[hours.indexOf(hour) - 1];
   const later = hours[hours.indexOf(hour) + 1];
   return (
     <RowGroup
       title={t("hourly.title", { day: onDay({ outlook, day }) })}
-      footnote={t("hourly.hint")}
+      footnote={[t("hourly.hint"), shadeNote(hours)].join(" ")}
     >
       <View className="flex-row items-center px-1 py-1">
         <IconButton
@@ -68,13 +69,7 @@ export function HourlyCharts({ outlook, day }: SiteDayProps): ReactElement | nul
           className="flex-1 flex-row flex-wrap items-center justify-center gap-x-2"
         >
           <AppText variant="heading">{clockText(hour.ms, outlook.timeline.clock)}</AppText>
-          {hour.usable || hour.unsafe ? (
-            <GradeBadge rating={hour} />
-          ) : (
-            <AppText tone="quiet">
-              {t(hour.conditions.isLight ? "hourly.unusable" : "dark")}
-            </AppText>
-          )}
+          {ungraded ? <AppText tone="quiet">{ungraded}</AppText> : <GradeBadge rating={hour} />}
         </View>
         <IconButton
           label={t("hourly.later")}
