@@ -5,10 +5,9 @@ import { z } from "zod";
 
 import { CHARTED_KM } from "@apps/backend/infra/coast/createCoastline";
 import type { Gauge, GaugeList, Harmonics } from "@apps/backend/infra/tide/gauge";
-import { predictLevels } from "@apps/backend/infra/tide/tideLevels";
+import { offsetHeightM, predictLevels } from "@apps/backend/infra/tide/tideLevels";
 import { regionNear } from "@packages/domain/region/region";
-import { findTideEvents } from "@packages/domain/tide/tideEvents";
-import { HOUR_MS, isoTime } from "@packages/domain/time/durations";
+import { findTideTurns } from "@packages/domain/tide/tideTurns";
 
 function roundedTo(decimals: number): z.ZodType<number> {
   return z.number().transform((value) => Number(value.toFixed(decimals)));
@@ -122,11 +121,11 @@ function meanWatersOf(
   reference: Station,
 ): Pick<Gauge, "meanHighWaterM" | "meanLowWaterM"> {
   function mean(type: "high" | "low", datum: string): number {
+    // The means derived for other sources count wiggles as tides where the range is small.
     const published = aboveDatum(reference, datum);
-    const levelM = Number.isFinite(published) ? published : predictedMean(reference, type);
-    const height = station.offsets?.height;
-    const shifted =
-      height?.type === "fixed" ? levelM + height[type] : levelM * (height?.[type] ?? 1);
+    const levelM =
+      isNoaa(station) && Number.isFinite(published) ? published : predictedMean(reference, type);
+    const shifted = station.offsets ? offsetHeightM(station.offsets, type, levelM) : levelM;
     return Number(shifted.toFixed(2));
   }
   return { meanHighWaterM: mean("high", "MHW"), meanLowWaterM: mean("low", "MLW") };
@@ -134,14 +133,7 @@ function meanWatersOf(
 
 /** Over 2020, when the 18.6-year cycle of the moon's orbit was near its middle. */
 function predictedMean(station: Station, type: "high" | "low"): number {
-  const startMs = Date.UTC(2020, 0);
-  const hours = predictLevels(harmonicsOf(station), undefined, startMs, 366 * 24).map(
-    (seaLevelM, hour) => ({
-      spotId: station.id,
-      time: isoTime(startMs + hour * HOUR_MS),
-      seaLevelM,
-    }),
-  );
-  const events = findTideEvents(hours).filter((event) => event.type === type);
-  return events.reduce((sum, { heightM }) => sum + heightM, 0) / events.length;
+  const levelsM = predictLevels(harmonicsOf(station), undefined, Date.UTC(2020, 0), 366 * 24);
+  const turns = findTideTurns(levelsM).filter((turn) => turn.type === type);
+  return turns.reduce((sum, { heightM }) => sum + heightM, 0) / turns.length;
 }

@@ -68,6 +68,7 @@ const shores = rings
   .filter((point) => regionNear(point, CHARTED_KM - 1));
 write("apps/backend/infra/coast/shores", {
   ocean: packShores(shores, "ocean"),
+  gulf: packShores(shores, "gulf"),
   cove: packShores(shores, "cove"),
 });
 write("apps/backend/infra/tide/marks", markShores(land, shores, gaugeList));

@@ -18,7 +18,7 @@ export type Waterways = {
 const LATTICE_DEG = 0.04;
 const LEG_KM = 6.5;
 /** Crossing land is dear but allowed, because the map closes many narrow inlets. */
-const PORTAGE_KM = 40;
+const PORTAGE_KM = 15;
 const PORTAGE_FACTOR = 20;
 
 /** A network of straight legs between the given stops and a lattice over the sea. */

@@ -4,7 +4,7 @@ import { regionNear } from "@packages/domain/region/region";
 import type { Coastline, Shore, Waterfront } from "./coastline";
 import { bearingDeg, travel } from "./flatEarth";
 import type { Land } from "./land";
-import { OPEN_DEG, opennessDeg } from "./openness";
+import { isOpenWater } from "./openness";
 import { indexPoints } from "./pointIndex";
 
 /** Every shore point lies afloat, just off the beach. */
@@ -12,6 +12,8 @@ export type Chart = {
   land: Land;
   /** Open enough to be the home coast of someone who lives far from it. */
   oceanShores: readonly Shore[];
+  /** At the head of a gulf or the mouth of an estuary: a home coast if much the nearer. */
+  gulfShores: readonly Shore[];
   /** Reached by swell, but chosen only by a pin beside them. */
   coveShores: readonly Shore[];
   /** Tide gauges in harbours and lagoons that the map draws as land. */
@@ -21,6 +23,8 @@ export type Chart = {
 export const CHARTED_KM = 100;
 
 const BESIDE_KM = 1;
+/** How much farther people go for the ocean itself than for a gulf. */
+const DETOUR_KM = 15;
 const SALT_WATER_KM = 3;
 /** Pins and the map are each off by some hundred metres, so a bay must be nearer by this to win. */
 const DOUBT_KM = 0.5;
@@ -31,16 +35,22 @@ const OFFING_KM = 1;
 export function createCoastline(chart: Chart): Coastline {
   const { land } = chart;
   const oceanShores = indexPoints(chart.oceanShores);
+  const gulfShores = indexPoints(chart.gulfShores);
   const coveShores = indexPoints(chart.coveShores);
   const unmappedWater = indexPoints(chart.unmappedWater);
 
   function shoreBeside(point: Position): Shore | null {
-    const ocean = oceanShores.nearest(point, BESIDE_KM);
-    return coveShores.nearest(point, ocean ? distanceKm(point, ocean) : BESIDE_KM) ?? ocean;
+    const shores = [oceanShores, gulfShores, coveShores]
+      .flatMap((index) => index.near(point, BESIDE_KM, 1))
+      .sort((a, b) => distanceKm(point, a) - distanceKm(point, b));
+    return shores[0] ?? null;
   }
 
-  function isOpenWater(water: Position): boolean {
-    return opennessDeg(land, water, OPEN_DEG) >= OPEN_DEG;
+  function homeShore(point: Position): Shore | null {
+    const ocean = oceanShores.nearest(point);
+    if (!ocean) return null;
+    const oceanKm = distanceKm(point, ocean);
+    return gulfShores.nearest(point, oceanKm - Math.min(oceanKm / 2, DETOUR_KM)) ?? ocean;
   }
 
   function nearestWater(pin: Position): Position | null {
@@ -63,18 +73,17 @@ export function createCoastline(chart: Chart): Coastline {
   }
 
   return {
-    nearestOpenShore: (point) =>
-      regionNear(point) && (shoreBeside(point) ?? oceanShores.nearest(point)),
+    nearestOpenShore: (point) => regionNear(point) && (shoreBeside(point) ?? homeShore(point)),
 
     waterfrontAt(pin) {
       const water = regionNear(pin, CHARTED_KM) && nearestWater(pin);
       if (!water) return null;
 
       const beach = beachOf(pin, water);
-      if (!beach) return { pin, water, isOpen: isOpenWater(water), sees: viewFrom([water]) };
+      if (!beach) return { pin, water, isOpen: isOpenWater(land, water), sees: viewFrom([water]) };
 
       const offing = travel(beach, beach.facingDeg, OFFING_KM);
-      const isAfloatOffBeach = water === pin && (!land.parts(pin, beach) || isOpenWater(pin));
+      const isAfloatOffBeach = water === pin && (!land.parts(pin, beach) || isOpenWater(land, pin));
       const front = isAfloatOffBeach ? pin : { lat: beach.lat, lon: beach.lon };
       const lookouts = land.parts(front, offing) ? [front] : [offing, front];
       return { pin, water: front, isOpen: true, sees: viewFrom(lookouts) };

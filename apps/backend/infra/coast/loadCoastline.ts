@@ -13,6 +13,7 @@ export function loadCoastline(): Coastline {
   loaded ??= createCoastline({
     land: createLand(packedLand.rings.map(unpackPositions)),
     oceanShores: unpackShores(packedShores.ocean),
+    gulfShores: unpackShores(packedShores.gulf),
     coveShores: unpackShores(packedShores.cove),
     unmappedWater: unpackPositions(packedLand.unmappedWater),
   });

@@ -1,26 +1,85 @@
 import { createTidePredictor } from "@neaps/tide-predictor";
 
+import { findTideTurns, levelBetweenHours, type TideTurn } from "@packages/domain/tide/tideTurns";
 import { HOUR_MS } from "@packages/domain/time/durations";
 
 import type { Gauge, Harmonics } from "./gauge";
 
+type Offsets = NonNullable<Gauge["offsets"]>;
+
+/** Room for the longest delay, and for a turn before the first hour and after the last. */
+const MARGIN_HOURS = 36;
+
+/** Stations often share their harmonics, and every request in an hour asks for the same span. */
+const lastPredicted = new WeakMap<Harmonics, { span: string; levelsM: number[] }>();
+
 /** Hourly levels above chart datum, to the millimetre. */
 export function predictLevels(
-  { meanLevelM, constituents }: Harmonics,
-  offsets: Gauge["offsets"],
+  harmonics: Harmonics,
+  offsets: Offsets | undefined,
   firstHourMs: number,
   hourCount: number,
 ): number[] {
-  return createTidePredictor(
-    constituents.map(([name, amplitude, phase]) => ({ name, amplitude, phase })),
-    { offset: meanLevelM },
+  const own = sumHarmonics(
+    harmonics,
+    firstHourMs - MARGIN_HOURS * HOUR_MS,
+    hourCount + 2 * MARGIN_HOURS,
+  );
+  return (offsets ? applyOffsets(own, offsets) : own)
+    .slice(MARGIN_HOURS, MARGIN_HOURS + hourCount)
+    .map((levelM) => Math.round(levelM * 1000) / 1000 + 0);
+}
+
+/** A subordinate station's high or low water, from its reference station's. */
+export function offsetHeightM({ height }: Offsets, type: TideTurn["type"], levelM: number): number {
+  return height.type === "fixed" ? levelM + height[type] : levelM * height[type];
+}
+
+function sumHarmonics(harmonics: Harmonics, firstHourMs: number, hourCount: number): number[] {
+  const span = `${firstHourMs}+${hourCount}`;
+  const last = lastPredicted.get(harmonics);
+  if (last?.span === span) return last.levelsM;
+
+  const levelsM = createTidePredictor(
+    harmonics.constituents.map(([name, amplitude, phase]) => ({ name, amplitude, phase })),
+    { offset: harmonics.meanLevelM },
   )
     .getTimelinePrediction({
       start: new Date(firstHourMs),
-      end: new Date(firstHourMs + hourCount * HOUR_MS),
+      end: new Date(firstHourMs + (hourCount - 1) * HOUR_MS),
       timeFidelity: HOUR_MS / 1000,
-      offsets,
     })
-    .slice(0, hourCount)
-    .map(({ level }) => Math.round(level * 1000) / 1000 + 0);
+    .map(({ level }) => level);
+  lastPredicted.set(harmonics, { span, levelsM });
+  return levelsM;
+}
+
+/**
+ * Moves each high and low, and stretches the curve between them to fit. The predictor can do this
+ * too, but its search for the turns takes longer than a whole forecast may.
+ */
+function applyOffsets(levelsM: readonly number[], offsets: Offsets): number[] {
+  const endAt = (hour: number): TideTurn => ({ type: "low", hour, heightM: levelsM[hour] ?? 0 });
+  const turns = [endAt(0), ...findTideTurns(levelsM), endAt(levelsM.length - 1)].map((turn) => ({
+    hour: turn.hour,
+    heightM: turn.heightM,
+    movedHour: turn.hour + offsets.time[turn.type] / 60,
+    liftM: offsetHeightM(offsets, turn.type, turn.heightM) - turn.heightM,
+  }));
+
+  const moved: number[] = [];
+  for (const [index, to] of turns.entries()) {
+    const from = turns[index - 1];
+    while (from && moved.length <= to.movedHour) {
+      const elapsed = shareOf(moved.length, from.movedHour, to.movedHour);
+      const levelM = levelBetweenHours(levelsM, from.hour + elapsed * (to.hour - from.hour));
+      const risen = shareOf(levelM, from.heightM, to.heightM);
+      moved.push(levelM + from.liftM + risen * (to.liftM - from.liftM));
+    }
+  }
+  return moved;
+}
+
+function shareOf(value: number, from: number, to: number): number {
+  return Math.min(1, Math.max(0, (value - from) / (to - from) || 0));
 }
