@@ -10,6 +10,8 @@ import { validated } from "../../middleware/validated";
 import type { Forecaster } from "./forecaster";
 
 const CACHE_BYTES = 32_000_000;
+/** Half the time of the default level, for a tenth more bytes. */
+const GZIP = { level: 3 };
 
 const spotIdError = "must be 1 to 64 characters";
 const querySchema = positionQuerySchema.extend({
@@ -39,7 +41,7 @@ export function createForecastRoute(forecaster: Forecaster) {
     let bytes = replies.get(key);
     if (!bytes) {
       const json = JSON.stringify(forecaster.forecastAt(point, spotId));
-      bytes = encoding === "gzip" ? gzipSync(json) : Buffer.from(json);
+      bytes = encoding === "gzip" ? gzipSync(json, GZIP) : Buffer.from(json);
       replies.set(key, bytes);
     }
     return c.body(bytes, 200, encoding === "gzip" ? GZIP_HEADERS : PLAIN_HEADERS);

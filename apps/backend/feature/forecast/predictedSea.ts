@@ -1,3 +1,5 @@
+import { LRUCache } from "lru-cache";
+
 import { type ForecastHour, NO_WEATHER } from "@packages/domain/forecast/forecast";
 import { findTideEvents } from "@packages/domain/tide/tideEvents";
 import { HOUR_MS, isoTime } from "@packages/domain/time/durations";
@@ -9,6 +11,9 @@ import type { WeatherSource } from "./weatherSource";
 
 /** A high or low water is known only from the levels on both sides of it. */
 const TIDE_MARGIN_HOURS = 6;
+
+/** Every forecast names the same few hundred hours, and writing a time out is slow. */
+const hourNames = new LRUCache<number, string>({ max: 1000, memoMethod: isoTime });
 
 /** Joins a source's weather to the tide of the point's station. */
 export function createPredictedSea(weather: WeatherSource, coastline: Coastline): SeaSource {
@@ -24,7 +29,7 @@ export function createPredictedSea(weather: WeatherSource, coastline: Coastline)
       const levels = station?.levels(tideFromMs, tideHourCount);
       const tideHours = Array.from({ length: tideHourCount }, (_, index) => ({
         spotId,
-        time: isoTime(tideFromMs + index * HOUR_MS),
+        time: hourNames.memo(tideFromMs + index * HOUR_MS),
         seaLevelM: levels?.[index] ?? null,
       }));
 
