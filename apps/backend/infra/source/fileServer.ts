@@ -134,7 +134,7 @@ export function connectFileServer(
           retries: RETRIES,
           minTimeout: firstPauseMs,
           signal,
-          shouldRetry: (error) => !(error instanceof Unusable),
+          shouldRetry: (error) => !(error instanceof Unusable) && !signal.aborted,
           async onFailedAttempt(error) {
             if (error instanceof Busy && error.retriesLeft > 0 && error.waitMs > 0) {
               await sleep(error.waitMs, null, { signal });

@@ -12,7 +12,7 @@ export type GribFile = {
 
 const GRIB_NAME = /\.(gri?b[12]?|gb2|f\d{3})(\.(gz|bz2|zip))?$/i;
 /** Hidden files and folders, indexes, and downloads under way. */
-const IGNORED_NAME = /^\.|\.(idx|index|part|partial|tmp|crdownload)$/i;
+const IGNORED_NAME = /^\.|^lost\+found$|\.(idx|index|part|partial|tmp|crdownload)$/i;
 /** Room for a bulletin heading before the first message. */
 const OPENING_BYTES = 256;
 const MAX_DEPTH = 8;

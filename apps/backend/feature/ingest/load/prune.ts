@@ -17,9 +17,10 @@ type Stretch = { runAtMs: number; fromMs: number; toMs: number };
 /** The times that a track covers without a gap. */
 function stretchesOf(track: StoredHeader[]): Stretch[] {
   const stretches: Stretch[] = [];
-  for (const { runAtMs, endMs } of track) {
+  for (const { runAtMs, startMs, endMs } of track) {
     const last = stretches.at(-1);
-    if (last && endMs - last.toMs <= LONGEST_STEP_MS) last.toMs = endMs;
+    const reachMs = Math.min(LONGEST_STEP_MS, endMs - startMs || LONGEST_STEP_MS);
+    if (last && endMs - last.toMs <= reachMs) last.toMs = endMs;
     else stretches.push({ runAtMs, fromMs: endMs, toMs: endMs });
   }
   return stretches;
@@ -32,10 +33,10 @@ function notOvertaken(slices: StoredHeader[]): StoredHeader[] {
   return tracks.flatMap((track) => {
     const ends = [...new Set(track.map(({ endMs }) => endMs))];
     const places = new Map(ends.map((endMs, place) => [endMs, place]));
-    return track.filter(({ runAtMs, endMs }) => {
-      // A slice also serves the hours between it and its neighbours.
+    return track.filter(({ runAtMs, startMs, endMs }) => {
+      // A slice also serves the hours between it and its neighbours, and a span reaches further back.
       const place = places.get(endMs) ?? 0;
-      const fromMs = ends[place - 1] ?? endMs;
+      const fromMs = (ends[place - 1] ?? endMs) - (startMs < endMs ? LONGEST_STEP_MS : 0);
       const toMs = ends[place + 1] ?? endMs;
       return !stretches.some(
         (newer) => newer.runAtMs > runAtMs && newer.fromMs <= fromMs && newer.toMs >= toMs,

@@ -2,19 +2,22 @@ import { RADIANS_PER_DEGREE, wrapDegrees } from "@packages/domain/geo/angles";
 
 import type { Cell } from "./keptGrid";
 import type { Track } from "./modelRuns";
-import { type Slice, valueAt } from "./slice";
+import { valueAt } from "./slice";
+import type { Mix } from "./timeline";
 
 /** A value for each hour since 1970; NaN where there is none. */
 export type Gauge = (hour: number) => number;
 
-export const KMH_PER_METRE_A_SECOND = 3.6;
+const KMH_PER_METRE_A_SECOND = 3.6;
+
+type Read = (slot: number, mix: Mix, partner: Mix) => number;
 
 /** The mean of the cells that have a value, each weighted by the inverse square of its distance. */
-function blend(cells: Cell[], read: (slot: number) => number): number {
+function blend(cells: Cell[], read: Read, mix: Mix, partner: Mix = mix): number {
   let sum = 0;
   let weights = 0;
   for (const { slot, km } of cells) {
-    const value = read(slot);
+    const value = read(slot, mix, partner);
     if (Number.isNaN(value)) continue;
     const weight = 1 / (km * km + 1e-6);
     sum += value * weight;
@@ -23,11 +26,23 @@ function blend(cells: Cell[], read: (slot: number) => number): number {
   return sum / weights;
 }
 
+function amountAt(slot: number, { from, to, fromWeight, toWeight }: Mix): number {
+  return valueAt(from, slot) * fromWeight + valueAt(to, slot) * toWeight;
+}
+
+/** Speeds are mixed, not vectors, or a gale that swings round between steps would read as a calm. */
+function speedAt(slot: number, u: Mix, v: Mix): number {
+  const from = Math.sqrt(valueAt(u.from, slot) ** 2 + valueAt(v.from, slot) ** 2);
+  const to = Math.sqrt(valueAt(u.to, slot) ** 2 + valueAt(v.to, slot) ** 2);
+  return from * u.fromWeight + to * u.toWeight;
+}
+
 function directionOf(east: number, north: number): number {
   return wrapDegrees(Math.atan2(east, north) / RADIANS_PER_DEGREE);
 }
 
 export function firstOf(gauges: Gauge[]): Gauge {
+  if (gauges.length === 1 && gauges[0]) return gauges[0];
   return (hour) => {
     for (const gauge of gauges) {
       const value = gauge(hour);
@@ -40,11 +55,7 @@ export function firstOf(gauges: Gauge[]): Gauge {
 export function amountGauge({ timeline }: Track, cells: Cell[]): Gauge {
   return (hour) => {
     const mix = timeline.get(hour);
-    if (!mix) return Number.NaN;
-    return blend(
-      cells,
-      (slot) => valueAt(mix.from, slot) * mix.fromWeight + valueAt(mix.to, slot) * mix.toWeight,
-    );
+    return mix ? blend(cells, amountAt, mix) : Number.NaN;
   };
 }
 
@@ -62,18 +73,12 @@ export function directionGauge({ timeline }: Track, [cell]: Cell[]): Gauge {
   };
 }
 
-/** Speeds are mixed, not vectors, or a gale that swings round between steps would read as a calm. */
 export function windSpeedGauge(east: Track, north: Track, cells: Cell[]): Gauge {
-  const speed = (u: Slice, v: Slice, slot: number): number =>
-    Math.sqrt(valueAt(u, slot) ** 2 + valueAt(v, slot) ** 2) * KMH_PER_METRE_A_SECOND;
   return (hour) => {
     const u = east.timeline.get(hour);
     const v = north.timeline.get(hour);
     if (!u || !v || u.from.endMs !== v.from.endMs || u.to.endMs !== v.to.endMs) return Number.NaN;
-    return blend(
-      cells,
-      (slot) => speed(u.from, v.from, slot) * u.fromWeight + speed(u.to, v.to, slot) * u.toWeight,
-    );
+    return blend(cells, speedAt, u, v) * KMH_PER_METRE_A_SECOND;
   };
 }
 

@@ -12,7 +12,7 @@ export type Track = { quantity: Quantity; kept: KeptGrid; slices: Slice[]; timel
 export type ModelRun = {
   runAtMs: number;
   centre: number;
-  /** Its first and last steps, in hours since 1970. */
+  /** In hours since 1970. A lone step speaks only for its own hour, even of a mean or sum. */
   firstHour: number;
   lastHour: number;
   /** Finest grid first. */
@@ -47,13 +47,16 @@ function runOf(slices: Slice[]): ModelRun[] {
   const tracks = groupIntoTracks(slices)
     .flatMap(trackOf)
     .sort((a, b) => cellSize(a) - cellSize(b));
-  const hours = slices.map(({ endMs }) => endMs / HOUR_MS);
+  const isLoneStep = slices.every(({ endMs }) => endMs === first.endMs);
+  const hours = isLoneStep
+    ? [first.endMs / HOUR_MS]
+    : tracks.flatMap(({ timeline }) => [...timeline.keys()]);
   return [
     {
       runAtMs: first.runAtMs,
       centre: first.centre,
-      firstHour: hours.reduce((a, b) => Math.min(a, b)),
-      lastHour: hours.reduce((a, b) => Math.max(a, b)),
+      firstHour: hours.reduce((a, b) => Math.min(a, b), Number.POSITIVE_INFINITY),
+      lastHour: hours.reduce((a, b) => Math.max(a, b), Number.NEGATIVE_INFINITY),
       tracks: groupBy(tracks, ({ quantity }) => quantity),
     },
   ];

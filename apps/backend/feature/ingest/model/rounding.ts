@@ -1,12 +1,14 @@
-/** Adding zero turns -0 into 0. */
+import { wrapDegrees } from "@packages/domain/geo/angles";
+import { roundTo } from "@packages/domain/units/units";
+
 export function toTenths(value: number): number {
-  return Math.round(value * 10) / 10 + 0;
+  return roundTo(value, 1);
 }
 
 export function toHundredths(value: number): number {
-  return Math.round(value * 100) / 100 + 0;
+  return roundTo(value, 2);
 }
 
 export function toWholeDegrees(direction: number): number {
-  return (Math.round(direction) + 360) % 360;
+  return wrapDegrees(Math.round(direction));
 }
