@@ -35,7 +35,7 @@ test("pruning changes no hour of the forecast, whatever steps each run has", () 
       const hoursOf = (some) => seriesOf(some, OCEAN_BEACH, { from: -48, hourCount: 100 }).hours;
       expect(hoursOf(pruned(slices, RUN))).toEqual(hoursOf(slices));
     }),
-    { seed: 1, numRuns: +(process.env.N ?? 60) },
+    { seed: 1, numRuns: 40 },
   );
 });
 

@@ -44,6 +44,9 @@ describe("rain from model files", () => {
       field("APCP", [0, end], fell(0, end) / 1000, { code: "0.1.193", centre: 98 }),
     ],
     "a sum for each step": (end, start, fell) => [field("APCP", [start, end], fell(start, end))],
+    "a running total labelled with its step": (end, start, fell) => [
+      field("APCP", [start, end], fell(0, end), { statistic: "unstated" }),
+    ],
     "a running total labelled as an instant": (end, _, fell) => [
       field("APCP", end, fell(0, end), { statistic: "instant" }),
     ],
