@@ -1,6 +1,6 @@
 import { HOUR_MS } from "../time/durations";
 import { isWorthGoing, meritOf } from "../verdict/grade";
-import type { Reason } from "../verdict/reasons";
+import { type Reason, whatWorsened } from "../verdict/reasons";
 import { type Hold, holdFrom } from "./hold";
 import { byLocalDay, type GradedHour, type Outlook, reasonsAt } from "./outlook";
 import { goodWindows, type HourWindow } from "./windows";
@@ -12,7 +12,7 @@ export type SiteHour = { outlook: Outlook; hour: GradedHour };
 export type Answer = SiteHour & {
   /** False when the current hour is not usable, and the answer is for the next one that is. */
   isNow: boolean;
-  /** Every factor, worst first. */
+  /** Every factor, with the one that best explains the grade first. */
   reasons: Reason[];
   /** Null for a poor or unknown hour. */
   hold: Hold | null;
@@ -54,6 +54,17 @@ function withWindow(pick: SiteHour | undefined): Answer["nextGood"] {
   return window ? { ...pick, window } : null;
 }
 
+/**
+ * Worst first, unless no limit applies and a better hour is coming. Then the factor that will have
+ * changed leads: a weak moon cannot explain why the fishing is poor now and good in two hours.
+ */
+function reasonsAgainst({ outlook, hour }: SiteHour, better: SiteHour | undefined): Reason[] {
+  const reasons = reasonsAt(outlook.site, hour);
+  if (better?.outlook !== outlook || reasons[0]?.standing !== "weak") return reasons;
+  const changing = whatWorsened(reasonsAt(outlook.site, better.hour), reasons);
+  return changing ? [changing, ...reasons.filter((reason) => reason !== changing)] : reasons;
+}
+
 /** Weighs the sites of one activity. Null when none has a usable hour left in the plan. */
 export function answerFor(outlooks: readonly Outlook[]): Answer | null {
   const picks = bestByHour(outlooks);
@@ -69,7 +80,7 @@ export function answerFor(outlooks: readonly Outlook[]): Answer | null {
     outlook,
     hour,
     isNow: hour.ms <= outlook.nowMs,
-    reasons: reasonsAt(outlook.site, hour),
+    reasons: reasonsAgainst(chosen, hour.verdict === "poor" ? firstBetter : good),
     hold: isWorthGoing(hour) ? holdFrom(outlook, hour) : null,
     nextGood: withWindow(good),
     nextMarginal: hour.verdict === "poor" && firstBetter !== good ? (firstBetter ?? null) : null,

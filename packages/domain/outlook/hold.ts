@@ -27,7 +27,8 @@ export function holdFrom(outlook: Outlook, first: GradedHour): Hold {
     if (next.conditions.isLight || duskMs === undefined) return { untilMs, ends: "closing" };
     return { untilMs: Math.min(untilMs, duskMs), ends: "dusk" };
   }
-  if (!next || next.verdict === "unknown") return { untilMs, ends: "data" };
+  const hasMoreData = ahead.some(({ ms, value }) => ms > last.ms && value !== null);
+  if (!next || !hasMoreData) return { untilMs, ends: "data" };
   const reasonsNext = reasonsAt(site, next);
   const reason = floodsFirst
     ? reasonsNext.find(({ cause }) => cause === "covered")

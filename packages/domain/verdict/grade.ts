@@ -27,6 +27,6 @@ export function meritOf({ value, unsafe }: Rating): number {
   return unsafe ? value - 100 : value;
 }
 
-export function isWorthGoing({ verdict }: Rating): boolean {
+export function isWorthGoing({ verdict }: Pick<Rating, "verdict">): boolean {
   return verdict === "good" || verdict === "marginal";
 }

@@ -14,8 +14,9 @@ export type Phrase = { text: string; stress?: "later" | "key" | "hazard" };
 export type AnswerText = Headline & {
   site: string;
   grade: string;
-  /** Joined as they are, these make the card's advice. */
-  advice: Phrase[];
+  /** Why, until when and when it gets better: a list of phrases for each sentence. */
+  advice: Phrase[][];
+  adviceLine: string;
   /** The whole card, for a screen reader or a terminal. */
   spoken: string;
 };
@@ -31,8 +32,10 @@ function sameDayText(ms: number, { outlook, hour }: Answer): string {
 }
 
 function holdPhrases(hold: Hold, answer: Answer): Phrase[] {
+  // After a reason, a bare "until" would seem to say how long that reason lasts.
+  const key = answer.hour.verdict === "good" ? "hold.until" : "hold.marginalUntil";
   const until: Phrase = {
-    text: say("hold.until", { time: sameDayText(hold.untilMs, answer) }),
+    text: say(key, { time: sameDayText(hold.untilMs, answer) }),
     stress: "key",
   };
   switch (hold.ends) {
@@ -49,10 +52,8 @@ function holdPhrases(hold: Hold, answer: Answer): Phrase[] {
     case "worse": {
       const { reason } = hold;
       if (reason.cause === "noReading") {
-        return [
-          until,
-          { text: say("hold.thenNoReading", { reading: lackedText(reason, answer.hour) }) },
-        ];
+        const next = answer.outlook.ahead.find(({ ms }) => ms >= hold.untilMs) ?? answer.hour;
+        return [until, { text: say("hold.thenNoReading", { reading: lackedText(reason, next) }) }];
       }
       const change = say(`cause.${reason.cause}.comes`);
       return reason.standing === "unsafe"
@@ -114,37 +115,43 @@ function adviceSentences(answer: Answer): Phrase[][] {
   const { outlook, hour, hold } = answer;
   const held = hold ? holdPhrases(hold, answer) : [];
   if (hour.verdict === "good") return [held];
-  const reason: Phrase[] = reasonTexts(outlook, hour)
+  const reason: Phrase[] = reasonTexts(outlook, hour, answer.reasons)
     .slice(0, 1)
     .map((text) => ({ text }));
   if (hour.verdict === "poor") return [reason, returnPhrases(answer)];
   return [reason, held, goodLaterPhrases(answer)];
 }
 
+function plain(sentence: readonly Phrase[]): string {
+  return sentence.map(({ text }) => text).join("");
+}
+
 export function answerText(answer: Answer, units: Units): AnswerText {
   const { outlook, hour, isNow } = answer;
   const advice = adviceSentences(answer)
     .filter((sentence) => sentence.length > 0)
-    .flatMap((sentence, index) => (index === 0 ? sentence : [{ text: ". " }, ...sentence]));
-  if (!isNow) {
-    advice.unshift(
-      { text: capitalised(dayAndTimeText(hour.ms, vantageOf(outlook))), stress: "later" },
-      { text: " · " },
+    .map((sentence, index, all) =>
+      index < all.length - 1 ? [...sentence, { text: "." }] : sentence,
     );
+  if (!isNow) {
+    const when = capitalised(dayAndTimeText(hour.ms, vantageOf(outlook)));
+    advice[0]?.unshift({ text: when, stress: "later" }, { text: " · " });
   }
+  const adviceLine = advice.map(plain).join(" ");
   const headline = headlineText(outlook, hour, units);
   const site = siteText(outlook.site);
   const grade = gradeText(hour.verdict);
   const spoken = [
     `${translator.t(`activity.${outlook.site.activity}`)}, ${site}: ${grade}`,
-    [headline.figure, headline.details].filter(Boolean).join(", "),
-    advice.map(({ text }) => text).join(""),
+    [headline.figure, headline.details.replaceAll(" · ", ", ")].filter(Boolean).join(", "),
+    adviceLine,
   ];
   return {
     ...headline,
     site,
     grade,
     advice,
-    spoken: `${spoken.filter(Boolean).join(". ").replaceAll(" · ", ", ")}.`,
+    adviceLine,
+    spoken: `${spoken.filter(Boolean).join(". ")}.`,
   };
 }

@@ -46,9 +46,13 @@ function groupText(group: readonly Reason[], outlook: Outlook, hour: GradedHour)
 }
 
 /** Everything that counts against an hour, worst first. Empty for a perfect hour. */
-export function reasonTexts(outlook: Outlook, hour: GradedHour): string[] {
+export function reasonTexts(
+  outlook: Outlook,
+  hour: GradedHour,
+  reasons: readonly Reason[] = reasonsAt(outlook.site, hour),
+): string[] {
   const groups = new Map<string, Reason[]>();
-  for (const reason of reasonsAt(outlook.site, hour)) {
+  for (const reason of reasons) {
     if (reason.standing === "met") continue;
     const isShared = ["unsafe", "missing", "unchecked"].includes(reason.standing);
     const key = isShared ? reason.standing : reason.factor;

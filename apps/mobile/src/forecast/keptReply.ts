@@ -102,10 +102,15 @@ export async function keepOnly(wanted: readonly { key: string }[]): Promise<void
 
 /** Watches replies without asking for them, which is `keepCurrent`'s job. */
 export function useKept<Value>(replies: readonly KeptReply<Value>[]): KeptState<Value>[] {
+  // The home coast is one reply for all four activities.
+  const keys = [...new Set(replies.map(({ key }) => key))];
   const results = useQueries({
-    queries: replies.map(({ key }) =>
+    queries: keys.map((key) =>
       queryOptions<Kept<Value>>({ queryKey: [KEPT, key], enabled: false }),
     ),
   });
-  return results.map(({ data, error }) => ({ kept: data, trouble: error }));
+  return replies.map(({ key }) => {
+    const result = results[keys.indexOf(key)];
+    return { kept: result?.data, trouble: result?.error ?? null };
+  });
 }

@@ -33,7 +33,7 @@ export function AnswerCard({
   const { outlook, hour } = answer;
   const { activity } = outlook.site;
   const text = answerText(answer, useProfile().units);
-  const names = { activity: t(`common:activity.${activity}`), grade: text.grade.toLowerCase() };
+  const name = t(`common:activity.${activity}`);
   const hasStrip = outlook.hours.some(
     ({ value, conditions }) => value !== null && conditions.day === hour.conditions.day,
   );
@@ -43,7 +43,7 @@ export function AnswerCard({
     <Card flush testID={todayIds.card(activity)}>
       <Tappable
         aria-label={[...caveats, text.spoken].join(". ")}
-        accessibilityHint={t("opensTab", names)}
+        accessibilityHint={t("opensTab", { activity: name })}
         onPress={openTab}
         className="gap-0.5 px-4 pt-3"
       >
@@ -56,7 +56,7 @@ export function AnswerCard({
         )}
       </Tappable>
       <Tappable
-        aria-label={t(hour.verdict === "unknown" ? "whyUnknown" : "why", names)}
+        aria-label={t("why", { activity: name, advice: text.adviceLine })}
         aria-expanded={showsWhy}
         onPress={() => setShowsWhy(!showsWhy)}
         className="-my-1.5 z-10 flex-row items-center gap-2 px-4 py-2"

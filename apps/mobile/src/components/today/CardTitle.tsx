@@ -18,7 +18,7 @@ export function CardTitle({ activity, site, rating }: CardTitleProps): ReactElem
     <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
       <Glyph icon={ACTIVITY_GLYPHS[activity]} />
       <AppText variant="heading">{t(`activity.${activity}`)}</AppText>
-      <AppText tone="quiet" numberOfLines={1} className="min-w-10 flex-1">
+      <AppText tone="quiet" numberOfLines={2} className="min-w-12 flex-1">
         {site}
       </AppText>
       <GradeBadge rating={rating} />

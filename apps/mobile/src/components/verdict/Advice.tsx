@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
 
 import type { Phrase } from "@packages/i18n/wording/answerText";
 
@@ -6,14 +7,12 @@ import { AppText } from "../common/AppText";
 
 const TONES = { later: "accent", key: "ink", hazard: "danger" } as const;
 
-/** An answer's advice: why, until when, and when it gets better. */
-export function Advice({ phrases }: { phrases: readonly Phrase[] }): ReactElement {
+function Sentence({ phrases }: { phrases: readonly Phrase[] }): ReactElement {
   return (
-    <AppText className="flex-1">
-      {phrases.map(({ text, stress }, index) =>
+    <AppText className="max-w-full">
+      {phrases.map(({ text, stress }) =>
         stress ? (
-          // biome-ignore lint/suspicious/noArrayIndexKey: phrases have no identity but their place.
-          <AppText key={index} weight="semibold" tone={TONES[stress]}>
+          <AppText key={text} weight="semibold" tone={TONES[stress]}>
             {text}
           </AppText>
         ) : (
@@ -21,5 +20,16 @@ export function Advice({ phrases }: { phrases: readonly Phrase[] }): ReactElemen
         ),
       )}
     </AppText>
+  );
+}
+
+/** An answer's advice. A sentence that does not fit on the line moves to the next one whole. */
+export function Advice({ phrases }: { phrases: readonly Phrase[][] }): ReactElement {
+  return (
+    <View className="flex-1 flex-row flex-wrap gap-x-1">
+      {phrases.map((sentence) => (
+        <Sentence key={sentence[0]?.text} phrases={sentence} />
+      ))}
+    </View>
   );
 }

@@ -14,6 +14,7 @@ import { useRefresh } from "../../forecast/useRefresh";
 import { usePalette } from "../../theme/usePalette";
 import { Notice } from "../common/Notice";
 import { PageFrame } from "../common/PageFrame";
+import { StaleContext } from "./staleContext";
 
 const ICONS: Record<ForecastNotice["kind"], LucideIcon> = {
   unreachable: WifiOff,
@@ -32,7 +33,7 @@ export function ForecastFrame({ status, header, children }: ForecastFrameProps):
   const palette = usePalette();
   const { refreshing, isUpToDate, onRefresh } = useRefresh();
   const retry = { label: t("status.retry"), onPress: onRefresh };
-  const isBehind = status.notices.some(({ kind }) => kind === "stale" || kind === "old");
+  const isStale = status.notices.some(({ kind }) => kind === "stale");
   const notices = status.notices.map(({ kind, message }) => (
     <Notice
       key={kind}
@@ -41,7 +42,7 @@ export function ForecastFrame({ status, header, children }: ForecastFrameProps):
       action={kind === "unreachable" || kind === "refused" ? retry : undefined}
     />
   ));
-  if (isUpToDate && !isBehind) {
+  if (isUpToDate && !isStale && !status.notices.some(({ kind }) => kind === "old")) {
     notices.push(
       <Notice
         key="upToDate"
@@ -60,7 +61,7 @@ export function ForecastFrame({ status, header, children }: ForecastFrameProps):
         </>
       }
     >
-      {children}
+      <StaleContext value={isStale}>{children}</StaleContext>
       {status.isLoading && (
         <ActivityIndicator
           aria-label={t("status.loading")}

@@ -1,13 +1,14 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useContext } from "react";
 import { View } from "react-native";
 
-import type { Rating } from "@packages/domain/verdict/grade";
+import { isWorthGoing, type Rating } from "@packages/domain/verdict/grade";
 import { gradeText } from "@packages/i18n/wording/headlineText";
 
 import { usePalette } from "../../theme/usePalette";
 import { AppText } from "../common/AppText";
 import { Glyph } from "../common/Glyph";
-import { lookOf } from "./gradeLooks";
+import { GRADE_LOOKS, lookOf } from "./gradeLooks";
+import { StaleContext } from "./staleContext";
 
 export function GradeBadge({
   rating,
@@ -15,7 +16,11 @@ export function GradeBadge({
   rating: Pick<Rating, "verdict" | "unsafe">;
 }): ReactElement {
   const palette = usePalette();
-  const { icon, fill, onFill } = lookOf(rating);
+  const isStale = useContext(StaleContext);
+  const look = lookOf(rating);
+  // An old invitation must not look like a fresh one; an old warning may.
+  const { icon, fill, onFill } =
+    isStale && isWorthGoing(rating) ? { ...GRADE_LOOKS.unknown, icon: look.icon } : look;
   return (
     <View
       className={`flex-row items-center gap-1 rounded-full px-2.5 py-1 ${fill ? "" : "border border-dashed border-edge"}`}

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useContext } from "react";
 import { View } from "react-native";
 
 import type { GradedHour, Outlook } from "@packages/domain/outlook/outlook";
@@ -7,6 +7,7 @@ import { HOUR_MS } from "@packages/domain/time/durations";
 import { usePalette } from "../../theme/usePalette";
 import { AppText } from "../common/AppText";
 import { lookOf } from "./gradeLooks";
+import { StaleContext } from "./staleContext";
 
 const BAR_HEIGHT = 18;
 const LABEL_EVERY_HOURS = 3;
@@ -17,6 +18,7 @@ const LAST_HOUR = 19;
 function HourBar({ hour, nowMs }: { hour: GradedHour; nowMs: number }): ReactElement {
   const palette = usePalette();
   const { fill, bar, height } = lookOf(hour);
+  const fullOpacity = useContext(StaleContext) ? 0.55 : 1;
   const elapsed = (nowMs - hour.ms) / HOUR_MS;
   return (
     <View className="flex-1 justify-end px-px" style={{ height: BAR_HEIGHT }}>
@@ -24,7 +26,7 @@ function HourBar({ hour, nowMs }: { hour: GradedHour; nowMs: number }): ReactEle
         style={{
           height: BAR_HEIGHT * height,
           borderRadius: 4,
-          opacity: hour.usable && elapsed < 1 ? 1 : 0.25,
+          opacity: hour.usable && elapsed < 1 ? fullOpacity : 0.25,
           ...(fill
             ? { backgroundColor: palette[bar] }
             : { borderWidth: 1, borderColor: palette[bar] }),
