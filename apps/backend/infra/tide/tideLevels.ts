@@ -63,6 +63,7 @@ function applyOffsets(levelsM: readonly number[], offsets: Offsets): number[] {
   const turns = [endAt(0), ...findTideTurns(levelsM), endAt(levelsM.length - 1)].map((turn) => ({
     hour: turn.hour,
     heightM: turn.heightM,
+    delayHours: offsets.time[turn.type] / 60,
     movedHour: turn.hour + offsets.time[turn.type] / 60,
     liftM: offsetHeightM(offsets, turn.type, turn.heightM) - turn.heightM,
   }));
@@ -71,8 +72,11 @@ function applyOffsets(levelsM: readonly number[], offsets: Offsets): number[] {
   for (const [index, to] of turns.entries()) {
     const from = turns[index - 1];
     while (from && moved.length <= to.movedHour) {
+      // Easing keeps the pace even through each turn, so that its time can be read off the hours.
       const elapsed = shareOf(moved.length, from.movedHour, to.movedHour);
-      const levelM = levelBetweenHours(levelsM, from.hour + elapsed * (to.hour - from.hour));
+      const eased = elapsed ** 2 * (3 - 2 * elapsed);
+      const hour = moved.length - from.delayHours - eased * (to.delayHours - from.delayHours);
+      const levelM = levelBetweenHours(levelsM, Math.min(to.hour, Math.max(from.hour, hour)));
       const risen = shareOf(levelM, from.heightM, to.heightM);
       moved.push(levelM + from.liftM + risen * (to.liftM - from.liftM));
     }

@@ -23,6 +23,7 @@ type Mark = Position & { gauge: Gauge | undefined };
 
 /** Station lists give positions to a tenth of a minute of arc. */
 const AT_GAUGE_KM = 0.2;
+const ON_GAUGE_KM = 0.06;
 const MARK_REACH_KM = 150;
 const MARKS_TRIED = 6;
 
@@ -61,7 +62,9 @@ export function tideStationFor(waterfront: Waterfront, coastline: Coastline): Ti
 }
 
 function gaugeFor({ pin, water, isOpen, sees }: Waterfront, coastline: Coastline): Gauge | null {
-  const beside = gaugeIndex.nearest(pin, AT_GAUGE_KM);
+  // A pin on a beach is not at the gauge in the inlet just behind it.
+  const openWaterKm = isOpen ? Math.max(ON_GAUGE_KM, distanceKm(pin, water)) : AT_GAUGE_KM;
+  const beside = gaugeIndex.nearest(pin, Math.min(AT_GAUGE_KM, openWaterKm));
   if (beside) return beside;
   // Water that the map leaves out is known only by the gauge that stands in it.
   if (!coastline.isSea(water)) return gaugeIndex.nearest(water, MARK_REACH_KM);
