@@ -34,7 +34,7 @@ export type ForecastKeeper = {
 
 const CATCH_UP_EVERY_MS = 5000;
 const WAIT_FOR_LEASE_MS = 2000;
-const RETRY_AFTER_MS = MINUTE_MS;
+const FIRST_RETRY_MS = 5000;
 
 export async function createForecastKeeper(
   dependencies: JobDependencies & { coastline: Coastline },
@@ -65,14 +65,16 @@ export async function createForecastKeeper(
     }
   }
 
-  /** Until stopped. A failure is logged once, however often it repeats. */
+  /** Until stopped. A failure is logged once, and retried soon and then ever less often. */
   async function repeat(task: () => Promise<void>, everyMs: number): Promise<void> {
     let lastFailure: string | null = null;
+    let retryMs = FIRST_RETRY_MS;
     while (!signal.aborted) {
       const failure = await task().then(() => null, describeError);
       if (failure !== null && failure !== lastFailure && !signal.aborted) log.error(failure);
       lastFailure = failure;
-      const pauseMs = failure === null ? everyMs : Math.min(everyMs, RETRY_AFTER_MS);
+      const pauseMs = failure === null ? everyMs : Math.min(everyMs, retryMs);
+      retryMs = failure === null ? FIRST_RETRY_MS : 2 * pauseMs;
       await sleep(pauseMs, null, { signal }).catch(() => {});
     }
   }

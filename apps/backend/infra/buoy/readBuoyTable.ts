@@ -22,7 +22,8 @@ function readRow(cell: (column: string) => string): BuoyReport | null {
   /** Null for "MM", and for the impossible values of a failed sensor. */
   const reading = (column: string, min: number, max: number): number | null => {
     const value = DECIMAL.test(cell(column)) ? Number(cell(column)) : Number.NaN;
-    return value >= min && value <= max ? value : null;
+    // Adding zero turns a "-0.0" into 0.
+    return value >= min && value <= max ? value + 0 : null;
   };
   const [month, day, hour, minute] = ["MM", "DD", "hh", "mm"].map((column) =>
     cell(column).padStart(2, "0"),
