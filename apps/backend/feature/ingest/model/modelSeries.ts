@@ -3,12 +3,12 @@ import { HOUR_MS, isoTime } from "@packages/domain/time/durations";
 
 import type { WeatherQuery } from "../../forecast/weatherSource";
 import { createCellPicker } from "./cellPicker";
-import type { Gauge } from "./gauges";
 import type { ModelRun, ModelRuns } from "./modelRuns";
 import { ECMWF, NOAA } from "./quantities";
 import { toHundredths, toTenths, toWholeDegrees } from "./rounding";
-import { type RunGauges, runGauges } from "./runGauges";
+import { runSeries } from "./runSeries";
 import type { SameWater } from "./sameWater";
+import { at, type Series } from "./series";
 
 /** Common code table C-11. */
 const CENTRE_NAMES: Record<number, string> = {
@@ -21,6 +21,10 @@ const CENTRE_NAMES: Record<number, string> = {
   85: "Météo-France",
   [ECMWF]: "ECMWF",
 };
+
+function orNull(value: number): number | null {
+  return Number.isNaN(value) ? null : value;
+}
 
 function originOf(runs: ModelRun[]): WeatherOrigin {
   if (runs.length === 0) return { kind: "preparing" };
@@ -42,48 +46,49 @@ export function modelSeries(
   );
   const firstHour = firstHourMs / HOUR_MS;
   const presentHour = Math.floor(nowMs / HOUR_MS);
-  const sources = runs.newestFirst
-    .filter((run) => run.lastHour >= firstHour && run.firstHour < firstHour + hourCount)
-    .map((run) => ({ run, gauges: runGauges(run, picker), isUsed: false, isUsedNow: false }));
+  const sources = runs.newestFirst.flatMap((run) => {
+    const first = Math.max(firstHour, run.firstHour);
+    const count = Math.min(firstHour + hourCount, run.lastHour + 1) - first;
+    if (count <= 0) return [];
+    const series = runSeries(run, picker, { first, count });
+    return [{ run, first, series, isUsed: false, isUsedNow: false }];
+  });
 
-  function reader(
-    gaugeOf: (gauges: RunGauges) => Gauge,
-    round: (value: number) => number,
-  ): (hour: number) => number | null {
-    const candidates = sources.map((source) => ({ source, gauge: gaugeOf(source.gauges) }));
-    return (hour) => {
-      for (const { source, gauge } of candidates) {
-        if (hour < source.run.firstHour || hour > source.run.lastHour) continue;
-        const value = gauge(hour);
-        if (Number.isNaN(value)) continue;
+  function merged(reading: keyof WeatherReadings): Series {
+    const values = new Float64Array(hourCount).fill(Number.NaN);
+    for (const source of sources) {
+      const series = source.series[reading];
+      for (let index = 0; index < series.length; index++) {
+        const hour = source.first + index;
+        if (Number.isNaN(series[index]) || !Number.isNaN(values[hour - firstHour])) continue;
+        values[hour - firstHour] = at(series, index);
         source.isUsed = true;
         source.isUsedNow ||= hour === presentHour;
-        return round(value);
       }
-      return null;
-    };
+    }
+    return values;
   }
 
-  const waveHeightM = reader((gauges) => gauges.waveHeightM, toHundredths);
-  const swellPeriodS = reader((gauges) => gauges.swellPeriodS, toTenths);
-  const swellDirDeg = reader((gauges) => gauges.swellDirDeg, toWholeDegrees);
-  const windSpeedKmh = reader((gauges) => gauges.windSpeedKmh, toTenths);
-  const windDirDeg = reader((gauges) => gauges.windDirDeg, toWholeDegrees);
-  const weatherCode = reader((gauges) => gauges.weatherCode, Math.round);
-  const seaTempC = reader((gauges) => gauges.seaTempC, toTenths);
-  const airTempC = reader((gauges) => gauges.airTempC, toTenths);
+  const height = merged("waveHeightM");
+  const period = merged("swellPeriodS");
+  const swellDirection = merged("swellDirDeg");
+  const windSpeed = merged("windSpeedKmh");
+  const windDirection = merged("windDirDeg");
+  const code = merged("weatherCode");
+  const seaTemp = merged("seaTempC");
+  const airTemp = merged("airTempC");
 
   const hours: WeatherReadings[] = [];
-  for (let hour = firstHour; hour < firstHour + hourCount; hour++) {
+  for (let index = 0; index < hourCount; index++) {
     hours.push({
-      waveHeightM: waveHeightM(hour),
-      swellPeriodS: swellPeriodS(hour),
-      swellDirDeg: swellDirDeg(hour),
-      windSpeedKmh: windSpeedKmh(hour),
-      windDirDeg: windDirDeg(hour),
-      weatherCode: weatherCode(hour),
-      seaTempC: seaTempC(hour),
-      airTempC: airTempC(hour),
+      waveHeightM: orNull(toHundredths(at(height, index))),
+      swellPeriodS: orNull(toTenths(at(period, index))),
+      swellDirDeg: orNull(toWholeDegrees(at(swellDirection, index))),
+      windSpeedKmh: orNull(toTenths(at(windSpeed, index))),
+      windDirDeg: orNull(toWholeDegrees(at(windDirection, index))),
+      weatherCode: orNull(at(code, index)),
+      seaTempC: orNull(toTenths(at(seaTemp, index))),
+      airTempC: orNull(toTenths(at(airTemp, index))),
     });
   }
 
