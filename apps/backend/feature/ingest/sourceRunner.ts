@@ -47,6 +47,8 @@ export function createSourceRunner(
         },
       });
     } finally {
+      // Ends any request that a failure left behind.
+      cancel.abort();
       clearInterval(renewing);
       stopping.removeEventListener("abort", stop);
       progress = null;

@@ -17,8 +17,8 @@ type Wanted = { maxBytes: number; range?: ByteRange; signal: AbortSignal };
 
 /** Its errors never hold the server's address, which may carry credentials. */
 export type FileServer = {
-  /** An empty path is the address itself. */
-  download(path: string, wanted: Wanted): Promise<Buffer>;
+  /** An empty path is the address itself. A range has its own memory, which a worker may take. */
+  download(path: string, wanted: Wanted): Promise<Buffer<ArrayBuffer>>;
 };
 
 const USUAL_PATIENCE: Patience = { silenceMs: 10_000, firstPauseMs: 1000 };
@@ -52,33 +52,69 @@ function checkStatus({ ok, status, headers }: Response): void {
   throw waitMs > LONGEST_RETRY_AFTER_MS ? new Unusable(message) : new Busy(message, waitMs);
 }
 
+function otherBytes(): Unusable {
+  return new Unusable("the server sent other bytes than were asked for");
+}
+
 /** The number of bytes that the reply must hold. */
 function checkRange({ status, headers }: Response, range: ByteRange): number {
   if (status !== 206) throw new Unusable("the server ignores Range requests");
   const [, first, last] = /^bytes (\d+)-(\d+)/.exec(headers.get("content-range") ?? "") ?? [];
-  if (Number(first) !== range.first || Number(last) !== (range.last ?? Number(last))) {
-    throw new Unusable("the server sent other bytes than were asked for");
-  }
-  return Number(last) - range.first + 1;
+  const length = Number(last) - range.first + 1;
+  const endsRight = range.last === null ? length > 0 : Number(last) === range.last;
+  if (Number(first) !== range.first || !endsRight) throw otherBytes();
+  return length;
 }
 
-async function readReply(
+function tooBig(maxBytes: number): Unusable {
+  return new Unusable(`the reply is over ${maxBytes / 1e6} MB`);
+}
+
+async function readWhole(
+  body: AsyncIterable<Uint8Array>,
+  maxBytes: number,
+): Promise<Buffer<ArrayBuffer>> {
+  const chunks: Uint8Array[] = [];
+  let length = 0;
+  for await (const chunk of body) {
+    chunks.push(chunk);
+    length += chunk.length;
+    if (length > maxBytes) throw tooBig(maxBytes);
+  }
+  return Buffer.concat(chunks);
+}
+
+async function readExactly(
+  body: AsyncIterable<Uint8Array>,
+  length: number,
+): Promise<Buffer<ArrayBuffer>> {
+  const bytes = Buffer.allocUnsafeSlow(length);
+  let filled = 0;
+  for await (const chunk of body) {
+    if (filled + chunk.length > length) throw otherBytes();
+    bytes.set(chunk, filled);
+    filled += chunk.length;
+  }
+  if (filled < length) throw new Error("the reply was cut off");
+  return bytes;
+}
+
+function readReply(
   response: Response,
   { maxBytes, range }: Wanted,
   onData: () => void,
-): Promise<Buffer> {
-  checkStatus(response);
-  const promised = range ? checkRange(response, range) : null;
-  const chunks: Uint8Array[] = [];
-  let length = 0;
-  for await (const chunk of response.body ?? []) {
-    onData();
-    chunks.push(chunk);
-    length += chunk.length;
-    if (length > maxBytes) throw new Unusable(`the reply is over ${maxBytes / 1e6} MB`);
+): Promise<Buffer<ArrayBuffer>> {
+  async function* body(): AsyncIterable<Uint8Array> {
+    for await (const chunk of response.body ?? []) {
+      onData();
+      yield chunk;
+    }
   }
-  if (promised !== null && length !== promised) throw new Error("the reply was cut off");
-  return Buffer.concat(chunks);
+  checkStatus(response);
+  if (!range) return readWhole(body(), maxBytes);
+  const length = checkRange(response, range);
+  if (length > maxBytes) throw tooBig(maxBytes);
+  return readExactly(body(), length);
 }
 
 export function connectFileServer(
@@ -95,7 +131,7 @@ export function connectFileServer(
   base.password = "";
   const limit = pLimit(REQUESTS_AT_ONCE);
 
-  async function attempt(url: URL, wanted: Wanted): Promise<Buffer> {
+  async function attempt(url: URL, wanted: Wanted): Promise<Buffer<ArrayBuffer>> {
     const { range, signal } = wanted;
     signal.throwIfAborted();
     const request = new AbortController();

@@ -3,7 +3,7 @@ import type { Slice } from "../model/slice";
 import { extractSlices } from "./extractSlices";
 
 /** A file on disk, or the byte ranges that were fetched of one. */
-export type DecodeTask = { path: string } | { pieces: Uint8Array[] };
+export type DecodeTask = { path: string } | { pieces: Uint8Array<ArrayBuffer>[] };
 
 /** Runs in a worker thread. */
 export default function decode(task: DecodeTask): Slice[] {

@@ -4,6 +4,7 @@ import { type ByteRange, type FileServer, NotPublished } from "../../../infra/so
 import { readGribIndex } from "../../../infra/source/gribIndex";
 import type { Now } from "../../../lib/clock";
 import { describeError } from "../../../lib/describeError";
+import { batchesOf } from "../lists";
 import { type GfsProduct, wantedRanges } from "./gfsFields";
 import type { ListFiles, ModelFile } from "./modelFile";
 
@@ -16,6 +17,7 @@ const LAST_NEEDED_STEP = 240;
 /** A day more, taken as it appears, keeps the tenth local day whole even if two runs are missed. */
 const LAST_STEP = 264;
 
+const STEPS_ASKED_TOGETHER = 10;
 const MAX_INDEX_BYTES = 2e6;
 const MAX_RANGE_BYTES = 48e6;
 
@@ -23,8 +25,11 @@ const STEPS = Array.from({ length: LAST_STEP + 1 }, (_, step) => step).filter(
   (step) => step <= LAST_HOURLY_STEP || step % 3 === 0,
 );
 /** Steps are published in order, so asking for the last first soon shows a run to be unfinished. */
-const NEEDED_STEPS = STEPS.filter((step) => step <= LAST_NEEDED_STEP).reverse();
-const SPARE_STEPS = STEPS.filter((step) => step > LAST_NEEDED_STEP);
+const NEEDED_STEPS = [
+  [LAST_NEEDED_STEP],
+  ...batchesOf(STEPS.filter((step) => step < LAST_NEEDED_STEP).reverse(), STEPS_ASKED_TOGETHER),
+];
+const SPARE_STEPS = STEPS.filter((step) => step > LAST_NEEDED_STEP).map((step) => [step]);
 
 const PRODUCTS: GfsProduct[] = ["atmos", "wave"];
 
@@ -72,7 +77,7 @@ export function gfsSource(
       name,
       key: name,
       async read(decode) {
-        const pieces: Uint8Array[] = [];
+        const pieces: Uint8Array<ArrayBuffer>[] = [];
         for (const range of ranges) {
           pieces.push(await server.download(name, { range, maxBytes: MAX_RANGE_BYTES, signal }));
         }
@@ -87,9 +92,11 @@ export function gfsSource(
   }
 
   return async (isDecoded, signal) => {
-    /** Throws `NotPublished` unless both files of the step are there. */
-    function filesOf(runAtMs: number, step: number): Promise<ModelFile[]> {
-      const parts = PRODUCTS.map((product) => ({ runAtMs, step, product }));
+    /** Throws `NotPublished` unless every file of these steps is there. */
+    function filesOf(runAtMs: number, steps: number[]): Promise<ModelFile[]> {
+      const parts = steps.flatMap((step) =>
+        PRODUCTS.map((product) => ({ runAtMs, step, product })),
+      );
       return Promise.all(
         parts.map(async (part) =>
           fileOf(part, isDecoded(pathOf(part)) ? [] : await rangesFor(part, signal), signal),
@@ -97,10 +104,10 @@ export function gfsSource(
       );
     }
 
-    async function published(runAtMs: number, steps: number[]): Promise<Published> {
+    async function published(runAtMs: number, batches: number[][]): Promise<Published> {
       const files: ModelFile[] = [];
       try {
-        for (const step of steps) files.push(...(await filesOf(runAtMs, step)));
+        for (const steps of batches) files.push(...(await filesOf(runAtMs, steps)));
         return { files };
       } catch (error) {
         if (error instanceof NotPublished) return { files, missing: error };
