@@ -1,27 +1,15 @@
-import type { ComponentType, ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useDeferredValue, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { Activity } from "@packages/domain/activity/activity";
 import { bestDayScores } from "@packages/domain/outlook/dayPicks";
 import type { Outlook } from "@packages/domain/outlook/outlook";
 
-import { SourceNotes } from "../verdict/SourceNotes";
-import { BeachSections } from "./BeachSections";
-import { HourlyCharts } from "./charts/HourlyCharts";
 import { DayStrip } from "./DayStrip";
-import { onDay, type SiteDayProps } from "./dayText";
-import { FishSections } from "./FishSections";
+import { onDay } from "./dayText";
 import { FocusPicker } from "./FocusPicker";
+import { FocusSections } from "./FocusSections";
 import { SiteList } from "./SiteList";
-import { SurfSections } from "./SurfSections";
 import { useChosenDay } from "./useChosenDay";
-
-/** Diving's own part is in each site's card. */
-const OWN_SECTIONS: Partial<Record<Activity, ComponentType<SiteDayProps>>> = {
-  surf: SurfSections,
-  beach: BeachSections,
-  fish: FishSections,
-};
 
 type ActivityDaysProps = {
   outlooks: readonly Outlook[];
@@ -40,8 +28,12 @@ export function ActivityDays({
 }: ActivityDaysProps): ReactElement {
   const { t } = useTranslation("activity");
   const [day, pickDay] = useChosenDay(focus);
-  const { activity } = focus.site;
-  const OwnSections = OWN_SECTIONS[activity];
+  // The charts take as long to draw as all the rest, so they follow a moment behind it.
+  const sectionsDay = useDeferredValue<number | null>(day, null);
+  const sections = useMemo(
+    () => sectionsDay !== null && <FocusSections outlook={focus} day={sectionsDay} />,
+    [focus, sectionsDay],
+  );
   return (
     <>
       <DayStrip
@@ -57,9 +49,7 @@ export function ActivityDays({
       />
       {children}
       <FocusPicker focus={focus} outlooks={outlooks} onPick={onPickFocus} />
-      {OwnSections && <OwnSections outlook={focus} day={day} />}
-      <HourlyCharts outlook={focus} day={day} />
-      <SourceNotes outlooks={[focus]} tideOf={activity === "beach" ? focus : undefined} />
+      {sections}
     </>
   );
 }

@@ -2,7 +2,11 @@ import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { RefreshControl } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
-import { sampleForecast, sampleTide } from "@packages/domain/forecast/test/sampleForecast";
+import {
+  sampleForecast,
+  sampleTide,
+  TUESDAY_MORNING,
+} from "@packages/domain/forecast/test/sampleForecast";
 import { sampleSpot } from "@packages/domain/spot/test/sampleSpot";
 import { isoTime, MINUTE_MS } from "@packages/domain/time/durations";
 
@@ -56,6 +60,8 @@ test("a long list is cut short, and a spot without a forecast is still in it", a
   expect(cards()).toHaveLength(6);
   await press(/^Show all/);
   expect(cards()).toHaveLength(8);
+  await press(/^Wed 11/, "radio");
+  expect(cards()).toHaveLength(6);
 });
 
 test("a good afternoon does not hide a hazard now", async () => {
@@ -178,7 +184,7 @@ test("a pull fetches a new forecast only once half an hour has passed", async ()
 });
 
 test("with no connection and nothing saved, a tab offers a retry", async () => {
-  await renderApp({ spots: [sampleSpot()] });
+  await renderApp({ spots: [sampleSpot()], now: isoTime(TUESDAY_MORNING) });
   await openScreen("Tabs", { screen: "surf" });
   expect(await screen.findByText("No connection – retry")).toBeOnTheScreen();
   expect(cards()[0]).toHaveTextContent(/North ReefNo data/);

@@ -37,7 +37,7 @@ export function CatchList({ outlook }: { outlook: Outlook }): ReactElement {
   const newestFirst = [...useCatches(outlook.site)].sort(
     (a, b) => Date.parse(b.date) - Date.parse(a.date),
   );
-  const { shown, toggle } = useShortList(newestFirst);
+  const { shown, toggle } = useShortList(newestFirst, outlook.site.id);
   const hasFeed = outlook.timeline.sources.landings;
   return (
     <RowGroup title={t("fish.catches")}>

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { dayScoreOn, hoursOn, type SiteDay } from "@packages/domain/outlook/dayPicks";
 import { diveTipFor } from "@packages/domain/outlook/diveTip";
 import type { GradedHour } from "@packages/domain/outlook/outlook";
+import { UNRATED } from "@packages/domain/verdict/grade";
 import { CLEAREST_M, visibilityOf } from "@packages/domain/verdict/rules/dive";
 import { ifKnown, visibilityText } from "@packages/i18n/wording/measures";
 import { spanText } from "@packages/i18n/wording/times";
@@ -13,13 +14,14 @@ import { dotted } from "@packages/i18n/wording/words";
 import { useProfile } from "../../repositories/profileStore";
 import { usePalette } from "../../theme/usePalette";
 import { AppText } from "../common/AppText";
-import { lookOf } from "../verdict/gradeLooks";
+import { useGradeLook } from "../verdict/useGradeLook";
 import { dayName, ungradedText } from "./dayText";
 
 function RangeBar({ label, hour }: { label: string; hour: GradedHour | null }): ReactElement {
   const { t } = useTranslation("verdict");
   const { units } = useProfile();
   const palette = usePalette();
+  const { bar } = useGradeLook(hour && !ungradedText(hour) ? hour : UNRATED);
   const range = hour && visibilityOf(hour.conditions);
   const caveat = hour?.unsafe ? t("standing.unsafe") : hour && ungradedText(hour);
   return (
@@ -34,7 +36,7 @@ function RangeBar({ label, hour }: { label: string; hour: GradedHour | null }): 
             style={{
               left: `${(100 * range.minM) / CLEAREST_M}%`,
               width: `${(100 * (range.maxM - range.minM)) / CLEAREST_M}%`,
-              backgroundColor: palette[hour.usable ? lookOf(hour).bar : "edge"],
+              backgroundColor: palette[bar],
             }}
           />
         )}

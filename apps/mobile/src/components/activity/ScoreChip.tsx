@@ -6,12 +6,12 @@ import type { Rating } from "@packages/domain/verdict/grade";
 import { usePalette } from "../../theme/usePalette";
 import { AppText } from "../common/AppText";
 import { Glyph } from "../common/Glyph";
-import { lookOf } from "../verdict/gradeLooks";
+import { useGradeLook } from "../verdict/useGradeLook";
 
 /** A score in its grade's colour and icon, where a `GradeBadge` has no room. */
 export function ScoreChip({ rating }: { rating: Rating }): ReactElement {
   const palette = usePalette();
-  const { icon, fill, onFill } = lookOf(rating);
+  const { icon, fill, onFill } = useGradeLook(rating);
   return (
     <View
       className="min-h-6 flex-row items-center gap-0.5 rounded-full px-1.5"

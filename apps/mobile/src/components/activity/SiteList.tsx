@@ -12,7 +12,7 @@ type SiteListProps = { title: string; outlooks: readonly Outlook[]; day: number 
 
 /** The sites' cards for a day, best first. */
 export function SiteList({ title, outlooks, day }: SiteListProps): ReactElement {
-  const { shown, toggle } = useShortList(rankSitesOn(outlooks, day));
+  const { shown, toggle } = useShortList(rankSitesOn(outlooks, day), day);
   return (
     <View className="gap-2 pt-2">
       <AppText role="heading" aria-level={2} variant="heading" className="px-1">
