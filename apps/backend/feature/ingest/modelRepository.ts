@@ -22,9 +22,9 @@ const REGIONS_DIGEST = createHash("sha256")
 const FORMAT = `${FORMAT_VERSION}-${REGIONS_DIGEST.slice(0, 8)}`;
 
 /** The embedded database runs on the request thread, so it gets a few milliseconds at a time. */
-const VALUES_PER_STATEMENT = 100_000;
+const VALUES_PER_STATEMENT = 25_000;
 const ROWS_PER_STATEMENT = 100;
-const ROWS_PER_READ = 16;
+const ROWS_PER_READ = 8;
 
 const headerSchema = z.looseObject({
   quantity: z.custom<Quantity>(isQuantity),
@@ -91,9 +91,10 @@ export function createModelRepository(database: Database): ModelRepository {
               levels: Buffer.from(slice.levels.buffer).toString("base64"),
             };
           });
-          await tx.insert(modelSlices).values(rows);
           await nextTurn();
+          await tx.insert(modelSlices).values(rows);
         }
+        await nextTurn();
       }),
 
     land: (keys, spent) =>

@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from "node:timers/promises";
+
 import { sql } from "drizzle-orm";
 
 import { MINUTE_MS } from "@packages/domain/time/durations";
@@ -25,11 +27,15 @@ export type JobDependencies = {
 };
 
 const CHECK_EVERY_MS = { path: 10_000, url: 5 * MINUTE_MS };
+const REQUESTS_FIRST_MS = 20;
 
 /** The embedded database has no background processes, so it would grow by a run every six hours. */
 async function reclaimSpace(database: Database): Promise<void> {
-  await database.execute(sql`vacuum`);
-  await database.execute(sql`checkpoint`);
+  for (const statement of [sql`vacuum`, sql`checkpoint`]) {
+    // Each holds up the request thread, so waiting requests go first.
+    await sleep(REQUESTS_FIRST_MS);
+    await database.execute(statement);
+  }
 }
 
 function forecastJob(
