@@ -24,18 +24,16 @@ import { AppText } from "../common/AppText";
 import { RowGroup } from "../common/RowGroup";
 
 const COLUMNS = ["time", "waves", "wind", "weather", "tide"] as const;
-const ROW = "flex-row items-center gap-1 px-2 py-1.5";
+/** Each column's share of the width: a metric surf range is the longest text. */
+const SHARES = { time: 10, waves: 12, wind: 10, weather: 10, tide: 8 };
+const ROW = "flex-row items-center px-2 py-1.5";
 const MISSING = "–";
 
-function Cell({
-  lines,
-  children,
-}: {
-  lines: (string | null)[];
-  children?: ReactNode;
-}): ReactElement {
+type CellProps = { column: keyof typeof SHARES; lines: (string | null)[]; children?: ReactNode };
+
+function Cell({ column, lines, children }: CellProps): ReactElement {
   return (
-    <View className="flex-1 items-center">
+    <View className="items-center" style={{ flex: SHARES[column] }}>
       <AppText variant="caption" className="text-center">
         {lines.map((line) => line ?? MISSING).join("\n")}
       </AppText>
@@ -79,15 +77,15 @@ function HourRow({ outlook, hour }: { outlook: Outlook; hour: GradedHour }): Rea
       aria-label={spoken.join(". ")}
       className={`${ROW} ${hour.usable ? "" : "bg-night"}`}
     >
-      <Cell lines={ungraded ? [time, ifKnown(hour.value, String)] : [time]}>
+      <Cell column="time" lines={ungraded ? [time, ifKnown(hour.value, String)] : [time]}>
         {!ungraded && <ScoreChip rating={hour} />}
       </Cell>
-      <Cell lines={waves} />
-      <Cell lines={wind} />
-      <Cell lines={[air]}>
+      <Cell column="waves" lines={waves} />
+      <Cell column="wind" lines={wind} />
+      <Cell column="weather" lines={[air]}>
         <SkyGlyph hour={hour.conditions} />
       </Cell>
-      <Cell lines={[tide]} />
+      <Cell column="tide" lines={[tide]} />
     </View>
   );
 }
@@ -103,7 +101,13 @@ export function HourTable({ outlook, day }: SiteDayProps): ReactElement {
     >
       <View aria-hidden className={ROW}>
         {COLUMNS.map((column) => (
-          <AppText key={column} variant="caption" weight="semibold" className="flex-1 text-center">
+          <AppText
+            key={column}
+            variant="caption"
+            weight="semibold"
+            className="text-center"
+            style={{ flex: SHARES[column] }}
+          >
             {t(`hourly.${column}`)}
           </AppText>
         ))}
