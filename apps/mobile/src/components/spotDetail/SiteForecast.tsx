@@ -14,6 +14,7 @@ import { DayTide } from "../activity/DayTide";
 import { onDay } from "../activity/dayText";
 import { FactRow } from "../activity/rows";
 import { useChosenDay } from "../activity/useChosenDay";
+import { AppText } from "../common/AppText";
 import { RowGroup } from "../common/RowGroup";
 import { SourceNotes } from "../verdict/SourceNotes";
 import { HourTable } from "./HourTable";
@@ -28,6 +29,9 @@ export function SiteForecast({ outlook }: { outlook: Outlook }): ReactElement {
   return (
     <>
       {answer && <VerdictCard answer={answer} />}
+      <AppText role="heading" aria-level={2} variant="heading" className="px-1 pt-2">
+        {t("days.label")}
+      </AppText>
       <DayStrip outlook={outlook} scores={dayScores(outlook)} day={day} onPick={pickDay} />
       <RowGroup
         title={t("detail.tide", { day: onDay({ outlook, day }) })}
