@@ -26,6 +26,8 @@ export const lacksPermission = createObservable(false);
 let lastTurn: Promise<unknown> = Promise.resolve();
 let waitingSync: Promise<void> | null = null;
 let isAsking = false;
+/** A change may reach the server though its reply is lost, so what it holds is then in doubt. */
+let isInDoubt = false;
 
 /** One exchange at a time, so that an older state never lands on top of a newer one. */
 function inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
@@ -45,12 +47,13 @@ async function sendSettings(identity: Identity, settings: AlertSettings | null):
   };
   const acceptedPrefs = JSON.stringify(json);
   const state = alertStore.read();
-  if (!state.unconfirmed && state.acceptedPrefs === acceptedPrefs) return;
+  if (!isInDoubt && !state.unconfirmed && state.acceptedPrefs === acceptedPrefs) return;
 
   const signed = signedBy(identity);
   if (json) await askServer((api) => api.alerts.$put({ json }, signed), alertPrefsSchema);
   else await askServer((api) => api.alerts.$delete({}, signed), z.void());
   await saveAlertState({ settings, acceptedPrefs, unconfirmed: false });
+  isInDoubt = false;
 }
 
 /** The sandbox purchase is made on the device, so the device tells the server of it. */
@@ -107,6 +110,7 @@ export function syncAlerts(): Promise<void> {
 export function changeAlerts(change: SettingsChange): Promise<void> {
   const changed = (): AlertSettings | null => change(alertStore.read().settings);
   return inTurn(async () => {
+    isInDoubt = true;
     try {
       await whenLinked(push.getToken, (identity) => sendSettings(identity, changed()));
       void syncAlerts();

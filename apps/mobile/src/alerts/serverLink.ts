@@ -36,7 +36,11 @@ async function takeOver({ prefs, entitlement }: Restored, id: string): Promise<v
     await mustSave(entitlementStore.update(() => entitlement));
   }
   const settings = prefs && alertSettingsSchema.parse(prefs);
-  await saveAlertState({ install: { id, link: "linked" }, settings });
+  await saveAlertState({
+    install: { id, link: "linked" },
+    settings,
+    acceptedPlan: JSON.stringify(entitlement),
+  });
 }
 
 /** False if the server does not know the key. */

@@ -2,7 +2,7 @@ import BellOff from "lucide-react-native/icons/bell-off";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking, Platform, View } from "react-native";
+import { Linking, Platform, ScrollView } from "react-native";
 
 import { type AlertSettings, wantsPushes } from "@packages/domain/alert/alertSettings";
 
@@ -37,7 +37,7 @@ export function AlertNotices({ settings, failure, isSubscriber }: AlertNoticesPr
   const isBehind = unconfirmed || (hasStake && trouble !== null);
 
   return (
-    <View className="gap-2 px-4">
+    <ScrollView className="max-h-56" contentContainerClassName="gap-2 px-4 pb-2">
       {isSubscriber && isBlocked && <PermissionBanner />}
       {hasMoved && <Notice message={t("moved")} />}
       {failure !== null && <Notice kind="error" message={t("unchanged", { cause: failure })} />}
@@ -48,6 +48,6 @@ export function AlertNotices({ settings, failure, isSubscriber }: AlertNoticesPr
           action={{ label: t("retry"), onPress: syncAlerts }}
         />
       )}
-    </View>
+    </ScrollView>
   );
 }

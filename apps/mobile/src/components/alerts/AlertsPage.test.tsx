@@ -124,6 +124,21 @@ test.each([
   expect((await savedData("alerts")).settings.swellThresholdM).toBe(1.2);
 });
 
+test("a change whose reply was lost is undone on the server too", async () => {
+  await openWithSwellOn();
+  const loseReply = (url, init) => {
+    server.routes["PUT /alerts"](url, init);
+    throw new TypeError("Network request failed");
+  };
+  fakeServer({ "PUT /alerts": loseReply });
+  await press("switch", "Morning digest");
+  await screen.findByText(/Nothing was changed/);
+  expect(server.held.prefs.digest).toBe(true);
+  fakeServer(server.routes);
+  await returnToApp();
+  await serverHolds({ digest: false });
+});
+
 test("a timeout keeps the change as not synced, until the next launch", async () => {
   await openWithSwellOn();
   const stall = (_url, { signal }) =>

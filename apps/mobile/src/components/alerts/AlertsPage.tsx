@@ -58,6 +58,9 @@ export function AlertsPage(): ReactElement {
   }
   return (
     <PageFrame header={header}>
+      <AppText variant="caption" tone="quiet" className="px-1">
+        {t("delivery")}
+      </AppText>
       <RowGroup footnote={t("quietHours", QUIET_HOURS)}>
         <ThresholdRows threshold="swellThresholdM" settings={settings} onChange={change} />
         <ThresholdRows threshold="visMinM" settings={settings} onChange={change} />
@@ -81,9 +84,6 @@ export function AlertsPage(): ReactElement {
         />
       </RowGroup>
       <WatchedSpots settings={settings} onChange={(spotIds) => change({ spotIds })} />
-      <AppText variant="caption" tone="quiet" className="px-1">
-        {t("delivery")}
-      </AppText>
     </PageFrame>
   );
 }
