@@ -47,7 +47,7 @@ export type AlertJob = {
 };
 
 const EVERY_15_SECONDS = "*/15 * * * * *";
-const TIMELINES_KEPT = 5000;
+const TIMELINES_KEPT = 2000;
 /** A timeline is for one local day, and every zone's midnight falls on a quarter hour. */
 const TIMELINE_LIFE_MS = 15 * MINUTE_MS;
 
@@ -97,7 +97,10 @@ export function createAlertJob({ database, forecastAt, now, log }: AlertJobDeps)
       }
       const wanted = checks.flatMap((check) => check.wanted);
       const sends = await recordNewSends(transaction, wanted, nowMs);
+      // The embedded database runs on this thread, so awaiting it lets no request in.
+      await yieldToRequests();
       await addPushes(transaction, pushesFor(sends), nowMs);
+      await yieldToRequests();
       await reschedule(transaction, queue, checks);
       return checks.length > 0;
     });

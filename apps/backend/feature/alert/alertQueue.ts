@@ -20,7 +20,7 @@ export type DueDevice = {
 export type Send = { deviceId: number; kind: PushKind; spotId: string; localDay: number };
 
 /** Few enough that a batch holds the embedded database's one connection only briefly. */
-const BATCH_SIZE = 100;
+const BATCH_SIZE = 50;
 
 /** Locks the devices until the transaction ends. Other servers pass them by and take the next. */
 export function takeDueDevices(
