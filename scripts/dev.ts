@@ -2,6 +2,7 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 
+import { askedToStop } from "@apps/backend/cli/askedToStop";
 import { readSettings } from "@apps/backend/config";
 import { describeError } from "@apps/backend/lib/describeError";
 import { startServer } from "@apps/backend/server";
@@ -23,7 +24,7 @@ try {
     env: EXPO_ENV,
     stdio: "inherit",
   });
-  for (const signal of ["SIGINT", "SIGTERM"] as const) process.on(signal, () => expo.kill(signal));
+  askedToStop().then(() => expo.kill());
   await once(expo, "exit");
   process.exitCode = expo.exitCode ?? 0;
   await server.stop();

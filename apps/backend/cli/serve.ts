@@ -1,15 +1,10 @@
-import { once } from "node:events";
-
 import { isRealSource, type Settings } from "../config";
 import { startServer } from "../server";
+import { askedToStop } from "./askedToStop";
 
 /** Serves until a signal says to stop. */
 export async function serve(settings: Settings): Promise<void> {
-  // Ctrl-C arrives twice under npm, from the terminal and from npm, so the handlers stay on.
-  const stopping = new AbortController();
-  for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => stopping.abort());
-  const stopAsked = once(stopping.signal, "abort");
-
+  const stopAsked = askedToStop();
   const server = await startServer(settings);
   console.log(`Ocean Conditions is at ${server.url}`);
   if (!isRealSource(settings.forecastSource)) {
