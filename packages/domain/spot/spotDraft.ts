@@ -30,7 +30,7 @@ export type SpotProblems = Partial<Record<Axis, CoordinateProblem>> & {
 
 export function draftOf(spot: Spot): SpotDraft {
   return {
-    ...typedPosition(spot, 10),
+    ...typedPosition(spot),
     name: spot.name,
     activity: spot.activity,
     facing: String(spot.facingDeg),
@@ -69,8 +69,11 @@ export function readSpotDraft(
   if (!place.ok || !region || facingDeg === null || Object.keys(problems).length > 0) {
     return { problems };
   }
+  // As the form will show it, so that saving again does not count as moving the pin.
+  const { lat, lon } = typedPosition(place.position);
+  const position = { lat: Number(lat), lon: Number(lon) };
   const regionId = region.id;
   return {
-    spot: { id, name, activity, ...place.position, facingDeg, maxTideM, regionId, createdAt },
+    spot: { id, name, activity, ...position, facingDeg, maxTideM, regionId, createdAt },
   };
 }

@@ -5,8 +5,8 @@ const DEVELOPMENT_PORT = 8787;
 
 export function serverAddress(): string {
   if (process.env.EXPO_PUBLIC_API_URL) return process.env.EXPO_PUBLIC_API_URL;
-  if (Platform.OS === "web") return window.location.origin;
+  if (Platform.OS === "web" && !__DEV__) return window.location.origin;
   // In development the API runs on the computer that serves the bundle.
-  const metroHost = Constants.expoConfig?.hostUri?.replace(/:\d+$/, "") ?? "localhost";
-  return `http://${metroHost}:${DEVELOPMENT_PORT}`;
+  const metro = Platform.OS === "web" ? window.location.host : Constants.expoConfig?.hostUri;
+  return `http://${metro?.replace(/:\d+$/, "") ?? "localhost"}:${DEVELOPMENT_PORT}`;
 }

@@ -23,13 +23,7 @@ jest.mock("expo-crypto", () => {
   const { randomBytes, randomUUID } = require("node:crypto");
   return { randomUUID, getRandomBytesAsync: async (count) => new Uint8Array(randomBytes(count)) };
 });
-jest.mock("react-native-maps", () => ({
-  __esModule: true,
-  default: "GoogleMapView",
-  Marker: "GoogleMapMarker",
-  Polygon: "GoogleMapPolygon",
-  PROVIDER_GOOGLE: "google",
-}));
+jest.mock("react-native-maps", () => require("./mapsStandIn"));
 jest.mock("expo-secure-store", () => require("../alerts/test/fakePhone").secureStore);
 jest.mock("expo-file-system", () => require("../alerts/test/fakePhone").fileSystem);
 jest.mock("expo-notifications", () => require("../alerts/test/fakePhone").notifications);

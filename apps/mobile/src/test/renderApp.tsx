@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, cleanup, render, screen } from "@testing-library/react-native";
+import { act, cleanupAsync, render, screen } from "@testing-library/react-native";
 
 import { queryCache } from "../api/queryCache";
 import { OceanApp } from "../components/root/OceanApp";
@@ -16,8 +16,8 @@ type Launch = Seed & {
   now?: string;
 };
 
-afterEach(() => {
-  cleanup();
+afterEach(async () => {
+  await cleanupAsync();
   queryCache.clear();
   jest.useRealTimers();
 });
@@ -36,7 +36,7 @@ export function fakeServer(routes: Record<string, FakeRoute>) {
 
 /** Starts the app on whatever is in storage, as after it was closed. */
 export async function relaunchApp() {
-  cleanup();
+  await cleanupAsync();
   queryCache.clear();
   render(<OceanApp />);
   await screen.findAllByRole("heading");

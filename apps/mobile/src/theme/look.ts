@@ -34,8 +34,8 @@ const light = {
   /** The ground of a chart over time. */
   day: "#fafaf9",
   night: "#e7e5e4",
-  sea: "#cfe3e8",
-  land: "#faf7f0",
+  sea: "#c5dfe6",
+  land: "#efe9dc",
   scrim: "#0c0a09a6",
 };
 

@@ -14,6 +14,8 @@ export const onboarding = {
   home: {
     title: "Where is home?",
     lead: "Verdicts are for the coast nearest your home. An approximate location is enough.",
+    coverage:
+      "The app covers {{regions}} coastal regions around the world, and never follows where you go.",
   },
   favourites: {
     title: "What do you go for?",

@@ -4,7 +4,7 @@ export const place = {
   noRegion: "Not chosen yet",
   chooseRegion: "Choose a region",
   searchRegions: "Search regions",
-  noMatch: "No region matches. Try a country, or clear the search to see all {{count}}.",
+  noMatch: "No region matches. Clear the search to see all {{count}}.",
   mapAwaitsRegion: "Choose a region to see its map, or type coordinates below.",
   map: "Map of {{region}}. The pin can also be set by typing coordinates.",
   mapHint: "Tap the map or drag the pin. You can also type coordinates, or paste a pair.",
@@ -17,6 +17,7 @@ export const place = {
   retry: "Retry",
   denied: "Location is off for this app. Set your home by hand instead.",
   unavailable: "Your location could not be found. Set your home by hand instead.",
+  homeMissing: "Put a pin on the map, or check the coordinates.",
   homeOutside: "Outside supported coast. Choose a point within {{km}} km of a region.",
   spotOutside: "Outside supported coast. Put the pin inside a region's box.",
   problem: {

@@ -12,7 +12,7 @@ export const upgrade = {
     digest: "A morning digest naming the day's best activity",
   },
   status: {
-    free: "Free plan: {{days}} days of forecast",
+    free: "You are on the free plan, with {{days}} days of forecast",
     active: "Subscribed",
     activeUntil: "Subscribed until {{date}}",
     lapsed: "Your plan has ended: back to {{days}} days of forecast",
@@ -21,5 +21,5 @@ export const upgrade = {
   buy: "Buy",
   restore: "Restore",
   nothingToRestore: "There is no current purchase to restore.",
-  failed: "That did not go through, and nothing was changed. Try again.",
+  failed: "That did not go through, and nothing was changed. Check your connection and try again.",
 } as const;

@@ -1,4 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
+import Check from "lucide-react-native/icons/check";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -48,6 +49,7 @@ export function ChoiceChips<Value extends string>({
               <AppText weight="medium" tone={tone} className="shrink">
                 {choice.label}
               </AppText>
+              {checked && !single && <Glyph icon={Check} size={16} tone={tone} />}
             </Tappable>
           );
         })}

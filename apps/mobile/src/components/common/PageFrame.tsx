@@ -54,6 +54,8 @@ export function PageFrame({ header, footer, refresh, children }: PageFrameProps)
           </View>
         )}
         <ScrollView
+          // So that a keyboard can scroll a page that has no control on it.
+          tabIndex={Platform.OS === "web" ? 0 : undefined}
           keyboardShouldPersistTaps="handled"
           contentContainerClassName={`${COLUMN} grow gap-3 p-4`}
           refreshControl={
@@ -73,7 +75,11 @@ export function PageFrame({ header, footer, refresh, children }: PageFrameProps)
             />
           )}
         </ScrollView>
-        {footer && <View className={`${COLUMN} gap-2 px-4 py-3`}>{footer}</View>}
+        {footer && (
+          <View className="border-hairline border-t">
+            <View className={`${COLUMN} gap-2 px-4 py-3`}>{footer}</View>
+          </View>
+        )}
       </KeyboardAvoidingView>
     </View>
   );

@@ -1,14 +1,19 @@
 import { randomUUID } from "expo-crypto";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
+import MapPinHouse from "lucide-react-native/icons/map-pin-house";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import type { Activity } from "@packages/domain/activity/activity";
 import { type Home, usualUnitsIn } from "@packages/domain/profile/profile";
+import { REGIONS } from "@packages/domain/region/region";
 import type { Units } from "@packages/domain/units/units";
 
 import { profileStore } from "../../repositories/profileStore";
+import { AppText } from "../common/AppText";
 import { Button } from "../common/Button";
+import { Glyph } from "../common/Glyph";
 import { InfoRow } from "../common/InfoRow";
 import { RowGroup } from "../common/RowGroup";
 import { useActivityChoices } from "../common/useActivityChoices";
@@ -71,7 +76,16 @@ export function OnboardingPage(): ReactElement {
         />
       </>
     );
-    return <StepFrame step="home" onStep={setStep} footer={ways} />;
+    return (
+      <StepFrame step="home" onStep={setStep} footer={ways}>
+        <View className="grow items-center justify-center gap-4 p-6">
+          <Glyph icon={MapPinHouse} size={64} tone="accent" />
+          <AppText tone="quiet" className="text-center">
+            {t("home.coverage", { regions: REGIONS.length })}
+          </AppText>
+        </View>
+      </StepFrame>
+    );
   }
 
   if (step === "home" || !home) {

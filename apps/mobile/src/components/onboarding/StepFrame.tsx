@@ -11,7 +11,7 @@ const STEPS = ["welcome", "home", "favourites", "units"] as const;
 
 export type Step = (typeof STEPS)[number];
 
-const ICON_STYLE = { width: 88, height: 88, borderRadius: 20, marginTop: 40, margin: 4 };
+const ICON_STYLE = { width: 88, height: 88, borderRadius: 20, marginTop: 40, marginLeft: 4 };
 
 type StepFrameProps = {
   step: Step;

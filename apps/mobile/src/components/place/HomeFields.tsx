@@ -48,6 +48,7 @@ export function HomeSubmit({ draft, label, onSubmit }: HomeSubmitProps): ReactEl
   return (
     <>
       {draft.outside && <Notice kind="error" message={t("homeOutside", { km: REGION_REACH_KM })} />}
+      {draft.incomplete && <Notice kind="error" message={t("homeMissing")} />}
       <Button
         label={label}
         disabled={draft.outside}

@@ -65,7 +65,7 @@ export function PlacePicker({
 
   function spreadPair(text: string): void {
     const pair = splitPair(text);
-    if (pair && pair !== "ambiguous") onChange(pair);
+    if (pair && pair !== "ambiguous") onChange(pin ? typedPosition(pin) : pair);
   }
 
   return (

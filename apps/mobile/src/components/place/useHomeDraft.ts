@@ -23,6 +23,8 @@ export type HomeDraft = {
   home: Home | null;
   outside: boolean;
   changed: boolean;
+  /** The user tried to go on without a readable position. */
+  incomplete: boolean;
   errors: Partial<Record<Axis, string>>;
   /** Errors are held back until the user tries to go on. */
   showErrors(): void;
@@ -60,6 +62,7 @@ export function useHomeDraft(saved?: Home): HomeDraft {
     home: pin &&
       region && { homeLat: pin.lat, homeLon: pin.lon, regionId: region.id, locationSource },
     outside: pin !== null && region === null,
+    incomplete: errorsShown && pin === null,
     changed: typed.lat !== before.lat || typed.lon !== before.lon,
     errors: {
       lat: problems.lat && t(`problem.lat.${problems.lat}`),
