@@ -44,7 +44,8 @@ export async function relaunchApp() {
 
 /** Starts the whole app on fresh storage, and waits for its first screen. */
 export async function renderApp({ routes = {}, now, ...seed }: Launch = {}) {
-  if (now) jest.useFakeTimers({ now: Date.parse(now), advanceTimers: true });
+  // Always fake: Jest never finishes a file that runs the app on both kinds of timers.
+  jest.useFakeTimers({ now: now ? Date.parse(now) : Date.now(), advanceTimers: true });
   const fetch = fakeServer(routes);
   await AsyncStorage.clear();
   await AsyncStorage.multiSet(storageEntries(seed));
