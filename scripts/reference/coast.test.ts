@@ -22,13 +22,11 @@ test.each(readdirSync(join(folder, "tide-tables")))("highs and lows against %s",
   const hourCount = Math.ceil((Date.parse(table.events.at(-1).time) - fromMs) / HOUR_MS) + 12;
   const station = tideStationFor(coastline.waterfrontAt(table), coastline);
   const predicted = findTideEvents(
-    station
-      .levels(fromMs, hourCount)
-      .map((seaLevelM, hour) => ({
-        spotId: "",
-        time: isoTime(fromMs + hour * HOUR_MS),
-        seaLevelM,
-      })),
+    station.levels(fromMs, hourCount).map((seaLevelM, hour) => ({
+      spotId: "",
+      time: isoTime(fromMs + hour * HOUR_MS),
+      seaLevelM,
+    })),
   );
 
   const errors = table.events.map(

@@ -1,5 +1,5 @@
 import { HOUR_MS } from "../time/durations";
-import { isWorthGoing, meritOf } from "../verdict/grade";
+import { isScored, isWorthGoing, meritOf } from "../verdict/grade";
 import { type Reason, whatWorsened } from "../verdict/reasons";
 import { type Hold, holdFrom } from "./hold";
 import { byLocalDay, type GradedHour, type Outlook, reasonsAt } from "./outlook";
@@ -37,12 +37,12 @@ function bestByHour(outlooks: readonly Outlook[]): SiteHour[] {
   return [...best.values()].sort((a, b) => a.hour.ms - b.hour.ms);
 }
 
-/** A day counts while most of its usable hours have a grade; today also when it has none left. */
+/** A day counts while more of its usable hours are scored than unknown; today also when it has none left. */
 function daysWithData(picks: readonly SiteHour[], today: number): number {
   let days = 0;
   for (const [day, hours] of byLocalDay(picks.map(({ hour }) => hour))) {
-    const graded = hours.filter(({ value }) => value !== null).length;
-    if (2 * graded <= hours.length) break;
+    const unknown = hours.filter(({ verdict }) => verdict === "unknown").length;
+    if (unknown > 0 && unknown >= hours.filter(isScored).length) break;
     days = day - today + 1;
   }
   return days;
@@ -75,7 +75,7 @@ export function answerFor(outlooks: readonly Outlook[]): Answer | null {
   const good =
     hour.verdict === "good" ? undefined : later.find((pick) => pick.hour.verdict === "good");
   const firstBetter = later.find((pick) => isWorthGoing(pick.hour));
-  const lastGraded = picks.filter((pick) => pick.hour.value !== null).at(-1) ?? chosen;
+  const lastGraded = picks.filter((pick) => isScored(pick.hour)).at(-1) ?? chosen;
   return {
     outlook,
     hour,

@@ -1,4 +1,4 @@
-import { meritOf } from "../verdict/grade";
+import { isScored, meritOf } from "../verdict/grade";
 import { type Reason, whatWorsened } from "../verdict/reasons";
 import { type GradedHour, type Outlook, reasonsAt } from "./outlook";
 import { endOfUse } from "./windows";
@@ -27,8 +27,8 @@ export function holdFrom(outlook: Outlook, first: GradedHour): Hold {
     if (next.conditions.isLight || duskMs === undefined) return { untilMs, ends: "closing" };
     return { untilMs: Math.min(untilMs, duskMs), ends: "dusk" };
   }
-  const hasMoreData = ahead.some(({ ms, value }) => ms > last.ms && value !== null);
-  if (!next || !hasMoreData) return { untilMs, ends: "data" };
+  const hasMoreData = ahead.some((hour) => hour.ms > last.ms && isScored(hour));
+  if (!next || (next.verdict === "unknown" && !hasMoreData)) return { untilMs, ends: "data" };
   const reasonsNext = reasonsAt(site, next);
   const reason = floodsFirst
     ? reasonsNext.find(({ cause }) => cause === "covered")

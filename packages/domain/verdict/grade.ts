@@ -27,6 +27,11 @@ export function meritOf({ value, unsafe }: Rating): number {
   return unsafe ? value - 100 : value;
 }
 
+/** Zero is what an hour gets when it is ruled out unscored, as by tide tables beyond the forecast. */
+export function isScored({ value }: Rating): boolean {
+  return value !== null && value > 0;
+}
+
 export function isWorthGoing({ verdict }: Pick<Rating, "verdict">): boolean {
   return verdict === "good" || verdict === "marginal";
 }

@@ -132,6 +132,17 @@ describe("a poor hour", () => {
     );
   });
 
+  it("does not take tide tables alone for days with data", () => {
+    const tidesOnlyLater = ({ day, hour }) => ({
+      ...(day > 0 && NO_WEATHER),
+      weatherCode: day > 0 ? null : 63,
+      seaLevelM: hour < 16 ? 2 : 0,
+    });
+    expect(advice("beach", tidesOnlyLater)).toBe(
+      "Tide is over the sand. Not before the forecast ends, 19:00",
+    );
+  });
+
   it("names every hazard", () => {
     expect(advice("surf", () => ({ waveHeightM: 5, windSpeedKmh: 60 }), { time: "21:35" })).toBe(
       "Tomorrow 06:00 · Unsafe: big waves, strong wind. Not in the next 3 days",

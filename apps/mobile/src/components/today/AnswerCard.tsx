@@ -10,12 +10,12 @@ import { answerText } from "@packages/i18n/wording/answerText";
 
 import { useProfile } from "../../repositories/profileStore";
 import { todayIds } from "../../testing/todayIds";
-import { AppText } from "../common/AppText";
 import { Card } from "../common/Card";
 import { Glyph } from "../common/Glyph";
 import { Tappable } from "../common/Tappable";
 import { Advice } from "../verdict/Advice";
 import { FactorList } from "../verdict/FactorList";
+import { HeadlineRow } from "../verdict/HeadlineRow";
 import { HourStrip } from "../verdict/HourStrip";
 import { CardTitle } from "./CardTitle";
 
@@ -48,12 +48,7 @@ export function AnswerCard({
         className="gap-0.5 px-4 pt-3"
       >
         <CardTitle activity={activity} site={text.site} rating={hour} />
-        {(text.figure !== null || text.details !== "") && (
-          <View className="flex-row flex-wrap items-baseline gap-x-2">
-            {text.figure !== null && <AppText variant="headline">{text.figure}</AppText>}
-            <AppText tone="quiet">{text.details}</AppText>
-          </View>
-        )}
+        <HeadlineRow figure={text.figure} details={text.details} />
       </Tappable>
       <Tappable
         aria-label={t("why", { activity: name, advice: text.adviceLine })}
