@@ -20,8 +20,6 @@ export type Readings = WeatherReadings & {
   seaLevelM: number | null;
 };
 
-export type ReadingName = keyof Readings;
-
 export const NO_WEATHER: Readonly<WeatherReadings> = {
   waveHeightM: null,
   swellPeriodS: null,

@@ -94,6 +94,6 @@ export function rankBeachDays(outlook: Outlook): BeachDay[] {
     .sort(compareBeachDays);
 }
 
-export function compareBeachDays(a: BeachDay, b: BeachDay): number {
+function compareBeachDays(a: BeachDay, b: BeachDay): number {
   return b.hourCount * b.score - a.hourCount * a.score || a.day - b.day;
 }
