@@ -102,6 +102,11 @@ describe("the tide", () => {
     ]);
   });
 
+  it("covers a beach at a high water that lies between two open hours", () => {
+    const peaking = ({ hour }) => ({ seaLevelM: hour === 12 || hour === 13 ? 1.37 : 0.9 });
+    expect(outlook("beach", peaking, { nowMs: at("12:30") }).ahead[0].verdict).toBe("poor");
+  });
+
   it("takes a beach within the hour, from the minute that it passes the limit", () => {
     expect(outlook("beach", tidal, { nowMs: at("15:45") }).ahead[0].verdict).toBe("good");
     expect(outlook("beach", tidal, { nowMs: at("15:50") }).ahead[0].verdict).toBe("poor");

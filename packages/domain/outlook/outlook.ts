@@ -4,7 +4,8 @@ import type { Site } from "../spot/site";
 import type { Rating } from "../verdict/grade";
 import { rateHour } from "../verdict/rateHour";
 import { type Reason, reasonsFor } from "../verdict/reasons";
-import { floodsAt, seaLevelAt } from "./seaLevel";
+import { beachAccess } from "../verdict/rules/beach";
+import { seaLevelAt } from "./seaLevel";
 import { buildTimeline, hourIndexAt, type Timeline, type TimelineHour } from "./timeline";
 
 export type GradedHour = Rating & {
@@ -41,15 +42,13 @@ function asItIsNow(
   timeline: Timeline,
   nowMs: number,
 ): TimelineHour {
-  const floodMs = site.activity === "beach" ? floodsAt(timeline, hour.ms, site.maxTideM) : null;
-  const hasFlooded = floodMs !== null && floodMs <= nowMs;
+  const levelNow = site.activity === "beach" ? seaLevelAt(timeline, nowMs) : null;
+  const hasFlooded = beachAccess(levelNow, site.maxTideM) === "covered";
   const isPastDusk = timeline.daylight.some(({ endMs }) => endMs >= hour.ms && endMs < nowMs);
   return {
     ...hour,
     isLight: hour.isLight && !isPastDusk,
-    readings: hasFlooded
-      ? { ...hour.readings, seaLevelM: seaLevelAt(timeline, nowMs) }
-      : hour.readings,
+    readings: hasFlooded ? { ...hour.readings, seaLevelM: levelNow } : hour.readings,
   };
 }
 
