@@ -43,7 +43,9 @@ function asItIsNow(
   nowMs: number,
 ): TimelineHour {
   const levelNow = site.activity === "beach" ? seaLevelAt(timeline, nowMs) : null;
-  const hasFlooded = beachAccess(levelNow, site.maxTideM) === "covered";
+  const hasFlooded =
+    beachAccess(levelNow, site.maxTideM) === "covered" &&
+    beachAccess(hour.readings.seaLevelM, site.maxTideM) !== "covered";
   const isPastDusk = timeline.daylight.some(({ endMs }) => endMs >= hour.ms && endMs < nowMs);
   return {
     ...hour,
