@@ -1,4 +1,4 @@
-import { HOUR_MS } from "../time/durations";
+import { HOUR_MS, startOfHour } from "../time/durations";
 import { type Grade, gradeOf, isWorthGoing } from "../verdict/grade";
 import type { GradedHour, Outlook } from "./outlook";
 import { floodsAt } from "./seaLevel";
@@ -16,7 +16,19 @@ export type HourWindow = Span & {
 
 export type BeachWindow = HourWindow & { low: TideTurn };
 
+/** When the tide next covers a beach within this hour. A high water may do so and be gone by its end. */
+export function floodIn({ site, timeline, nowMs }: Outlook, { ms }: GradedHour): number | null {
+  if (site.activity !== "beach" || site.maxTideM === null) return null;
+  return floodsAt(timeline, startOfHour(nowMs) === ms ? nowMs : ms, site.maxTideM);
+}
+
+/** When the hour stops being of use: at its end, or sooner if the tide covers the beach. */
+export function endOfUse(outlook: Outlook, hour: GradedHour): number {
+  return floodIn(outlook, hour) ?? hour.ms + HOUR_MS;
+}
+
 function runsOf(
+  outlook: Outlook,
   hours: readonly GradedHour[],
   belongs: (hour: GradedHour) => boolean,
 ): GradedHour[][] {
@@ -29,14 +41,9 @@ function runsOf(
       run = [hour];
       runs.push(run);
     }
+    if (run && floodIn(outlook, hour) !== null) run = null;
   }
   return runs;
-}
-
-/** When the hour stops being of use: at its end, or sooner if the tide covers the beach. */
-export function endOfUse({ site, timeline }: Outlook, hour: GradedHour): number {
-  const floodMs = site.activity === "beach" ? floodsAt(timeline, hour.ms, site.maxTideM) : null;
-  return floodMs ?? hour.ms + HOUR_MS;
 }
 
 function windowOf(outlook: Outlook, hours: GradedHour[]): HourWindow | null {
@@ -58,14 +65,14 @@ function windowOf(outlook: Outlook, hours: GradedHour[]): HourWindow | null {
 
 /** The runs of good, usable hours from now on. */
 export function goodWindows(outlook: Outlook): HourWindow[] {
-  return runsOf(outlook.ahead, ({ verdict }) => verdict === "good").flatMap(
+  return runsOf(outlook, outlook.ahead, ({ verdict }) => verdict === "good").flatMap(
     (run) => windowOf(outlook, run) ?? [],
   );
 }
 
 /** Runs of two or more hours on the sand that hold or touch a low tide, less the hours gone by. */
 export function beachWindows(outlook: Outlook): BeachWindow[] {
-  return runsOf(outlook.hours, isWorthGoing).flatMap((run) => {
+  return runsOf(outlook, outlook.hours, isWorthGoing).flatMap((run) => {
     const low = outlook.timeline.tides.find(
       ({ type, ms }) =>
         type === "low" &&
