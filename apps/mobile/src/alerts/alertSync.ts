@@ -66,7 +66,9 @@ async function sendPlan(identity: Identity): Promise<void> {
 }
 
 async function dropDeletedSpots(): Promise<void> {
-  const { settings } = alertStore.read();
+  const { settings, install } = alertStore.read();
+  // Until a restore is in, a spot that is not here may have been lost, and not deleted.
+  if (!install || install.link === "inherited") return;
   const kept = settings && withoutDeletedSpots(settings);
   if (kept?.spotIds.length !== settings?.spotIds.length) await saveAlertState({ settings: kept });
 }

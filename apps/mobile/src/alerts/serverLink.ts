@@ -29,13 +29,19 @@ export function unlink(): Promise<void> {
   return saveAlertState({ install: install && { ...install, link: "new" }, ...NOTHING_ACCEPTED });
 }
 
+/** Has the next sync restore from the server, as after a reinstall, before it sends anything. */
+export function restoreAtNextSync(): Promise<void> {
+  return saveAlertState({ install: null });
+}
+
 /** The settings come last, so that a restore cut short runs again. */
 async function takeOver({ prefs, entitlement }: Restored, id: string): Promise<void> {
   if (prefs) await mustSave(restoreSpots(prefs.spots));
   if (entitlement.active && !isEntitled(entitlementStore.read(), Date.now())) {
     await mustSave(entitlementStore.update(() => entitlement));
   }
-  const settings = prefs && alertSettingsSchema.parse(prefs);
+  const here = alertStore.read();
+  const settings = here.unconfirmed ? here.settings : prefs && alertSettingsSchema.parse(prefs);
   await saveAlertState({
     install: { id, link: "linked" },
     settings,

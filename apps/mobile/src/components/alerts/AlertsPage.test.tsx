@@ -190,6 +190,22 @@ test("a reinstall sends nothing until it has restored, even if that fails at fir
   expect(server.held.prefs.pushToken).not.toBe(before.pushToken);
 });
 
+test("going on without damaged spots brings the watched ones back from the server", async () => {
+  await openWithSwellOn();
+  await cleanupAsync();
+  await AsyncStorage.setItem("spots", "{");
+  fakeServer({});
+  await relaunchApp();
+  await press("button", "Go on without it");
+  await screen.findByRole("heading", { name: "Today" });
+
+  fakeServer(server.routes);
+  await relaunchApp();
+  await openScreen("Alerts");
+  await switchIs(reef.name, true);
+  await serverHolds({ swellThresholdM: 1.2, spotIds: ["home", reef.id] });
+});
+
 test("a server that has lost its data is told everything again", async () => {
   await openWithSwellOn();
   server = fakeDeviceServer();
