@@ -4,8 +4,7 @@ import { join } from "node:path";
 
 import { z } from "zod";
 
-import { KM_PER_DEGREE, narrowingAt } from "@apps/backend/infra/coast/flatEarth";
-import type { Position } from "@packages/domain/geo/position";
+import { KM_PER_DEGREE, narrowingAt, type Position } from "@packages/domain/geo/position";
 import type { Region } from "@packages/domain/region/region";
 
 const ringSchema = z.array(

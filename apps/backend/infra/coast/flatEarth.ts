@@ -1,14 +1,7 @@
 import { RADIANS_PER_DEGREE, wrapDegrees } from "@packages/domain/geo/angles";
-import type { Position } from "@packages/domain/geo/position";
+import { KM_PER_DEGREE, narrowingAt, type Position } from "@packages/domain/geo/position";
 
 // Over the tens of kilometres that a shore is judged by, the earth's curve is below the map's error.
-
-export const KM_PER_DEGREE = 111.195;
-
-/** How much shorter a degree of longitude is than one of latitude. */
-export function narrowingAt(lat: number): number {
-  return Math.cos(lat * RADIANS_PER_DEGREE);
-}
 
 export function travel(from: Position, bearingDeg: number, km: number): Position {
   const bearing = bearingDeg * RADIANS_PER_DEGREE;

@@ -1,6 +1,11 @@
-import { distanceKm, type Position } from "@packages/domain/geo/position";
+import {
+  distanceKm,
+  KM_PER_DEGREE,
+  narrowingAt,
+  type Position,
+} from "@packages/domain/geo/position";
 
-import { between, KM_PER_DEGREE, narrowingAt } from "./flatEarth";
+import { between } from "./flatEarth";
 
 export type Land = {
   contains(point: Position): boolean;

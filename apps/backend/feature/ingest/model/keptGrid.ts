@@ -1,14 +1,15 @@
 import { LRUCache } from "lru-cache";
 
-import { RADIANS_PER_DEGREE, wrapDegrees } from "@packages/domain/geo/angles";
-import { distanceKm, type Position } from "@packages/domain/geo/position";
+import { wrapDegrees } from "@packages/domain/geo/angles";
+import { distanceKm, narrowingAt, type Position } from "@packages/domain/geo/position";
 import { REGION_REACH_KM, REGIONS, type Region } from "@packages/domain/region/region";
 
 import type { LatLonGrid } from "../../../infra/grib/gribField";
 
 /** No reading comes from a cell further away than this. */
 const CELL_REACH_KM = 50;
-const KM_PER_DEGREE = 111.1;
+/** Rounded down, so that no box falls short. It decides the slots of stored slices. */
+const LEAST_KM_PER_DEGREE = 111.1;
 /** All the regions at 0.04°. */
 const MAX_KEPT_NODES = 400_000;
 
@@ -25,8 +26,8 @@ export type Cell = Position & { slot: number; km: number };
 type Box = Region["bbox"];
 
 function widened([south, west, north, east]: Box, km: number): Box {
-  const lat = km / KM_PER_DEGREE;
-  const lon = lat / Math.cos((Math.max(-south, north) + lat) * RADIANS_PER_DEGREE);
+  const lat = km / LEAST_KM_PER_DEGREE;
+  const lon = lat / narrowingAt(Math.max(-south, north) + lat);
   return [south - lat, west - lon, north + lat, east + lon];
 }
 

@@ -1,5 +1,4 @@
-import { RADIANS_PER_DEGREE } from "@packages/domain/geo/angles";
-import type { Position } from "@packages/domain/geo/position";
+import { KM_PER_DEGREE, narrowingAt, type Position } from "@packages/domain/geo/position";
 import { OUTLINE_MARGIN_KM } from "@packages/domain/region/outline";
 import type { Region } from "@packages/domain/region/region";
 
@@ -10,7 +9,6 @@ type Bounds = Region["bbox"];
 /** What the map shows: `centre` in kilometres on the region's plane, and points to a kilometre. */
 export type MapView = { centre: Point; scale: number };
 
-const KM_PER_DEGREE = 111.2;
 const NEIGHBOURHOOD_DEGREES = 0.12;
 /** From a whole region down to a beach about 1.5 km across. */
 const SCALES = { min: 0.25, max: 240 };
@@ -27,7 +25,7 @@ export type Plane = {
 
 export function planeOf({ bbox: [south, west, north, east] }: Region): Plane {
   const middle = { lat: (south + north) / 2, lon: (west + east) / 2 };
-  const kmPerLon = KM_PER_DEGREE * Math.cos(middle.lat * RADIANS_PER_DEGREE);
+  const kmPerLon = KM_PER_DEGREE * narrowingAt(middle.lat);
   const toKm = ({ lat, lon }: Position): Point => ({
     x: (lon - middle.lon) * kmPerLon,
     y: (middle.lat - lat) * KM_PER_DEGREE,
