@@ -1,30 +1,11 @@
-import { useEffect, useMemo } from "react";
-
-import type { Coast, Forecast } from "@packages/domain/forecast/forecast";
+import { useEffect } from "react";
 
 import { useNow } from "../hooks/useNow";
-import { useProfile } from "../repositories/profileStore";
-import { useSpots } from "../repositories/spotStore";
-import { type KeptReply, keepCurrent, keepOnly } from "./keptReply";
-import { coastReply, forecastReply, homePin } from "./replies";
-import { useHomeCoast } from "./useHomeCoast";
+import { keepCurrent, keepOnly } from "./keptReply";
+import { holdsSampleWeather } from "./sampleWeather";
+import { useHeldSources } from "./useHeldSources";
 import { useIsOffline } from "./useIsOffline";
-
-type Wanted = { coast: KeptReply<Coast>; forecasts: KeptReply<Forecast>[]; knowsCoast: boolean };
-
-function useWantedReplies(): Wanted {
-  const profile = useProfile();
-  const coast = useHomeCoast();
-  const spots = useSpots();
-  return useMemo(
-    () => ({
-      coast: coastReply(profile),
-      forecasts: (coast ? [homePin(coast), ...spots] : spots).map(forecastReply),
-      knowsCoast: coast !== null,
-    }),
-    [profile, coast, spots],
-  );
-}
+import { useWantedReplies, type Wanted } from "./useWantedReplies";
 
 async function askForWhatIsDue({ coast, forecasts }: Wanted): Promise<boolean> {
   const asked = await Promise.all([keepCurrent(coast), ...forecasts.map(keepCurrent)]);
@@ -52,4 +33,7 @@ export function useForecastUpkeep(): void {
     // Until the coast is read from the device, its forecast would look unwanted.
     if (wanted.knowsCoast) keepOnly([wanted.coast, ...wanted.forecasts]);
   }, [wanted]);
+
+  const isSample = useHeldSources().some(({ weather }) => weather.kind === "sample");
+  useEffect(() => holdsSampleWeather.set(isSample), [isSample]);
 }

@@ -1,10 +1,12 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import FlaskConical from "lucide-react-native/icons/flask-conical";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { type ReactElement, type ReactNode, useContext } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { holdsSampleWeather } from "../../forecast/sampleWeather";
 import { saveFailed } from "../../repositories/deviceStore";
 import { useObserved } from "../../repositories/observable";
 import { usePalette } from "../../theme/usePalette";
@@ -16,6 +18,8 @@ const COLUMN = "w-full max-w-3xl self-center";
 type PageFrameProps = {
   /** Stays above the scrolling content: a `BackHeader`. A `TabHeader` goes in the content. */
   header?: ReactNode;
+  /** Stay below the header. A page with a forecast gives its own, the sample label among them. */
+  notices?: ReactElement[];
   /** Stays below the scrolling content and above the keyboard: the page's main button. */
   footer?: ReactNode;
   /** Pull to refresh. A browser cannot pull, so it gets a button after the content. */
@@ -24,12 +28,23 @@ type PageFrameProps = {
 };
 
 /** Every screen's frame: clear of the system bars and the keyboard, scrolling, 12 pt between parts. */
-export function PageFrame({ header, footer, refresh, children }: PageFrameProps): ReactElement {
-  const { t } = useTranslation("shell");
+export function PageFrame({
+  header,
+  notices,
+  footer,
+  refresh,
+  children,
+}: PageFrameProps): ReactElement {
+  const { t } = useTranslation(["shell", "common"]);
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const unsaved = useObserved(saveFailed);
+  const isSample = useObserved(holdsSampleWeather);
+  const sampleLabel = (
+    <Notice key="sample" icon={FlaskConical} message={t("common:sampleWeather")} />
+  );
+  const pinned = notices ?? (isSample ? [sampleLabel] : []);
   const canPull = Platform.OS !== "web";
 
   return (
@@ -44,6 +59,7 @@ export function PageFrame({ header, footer, refresh, children }: PageFrameProps)
     >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         {header && <View className={COLUMN}>{header}</View>}
+        {pinned.length > 0 && <View className={`${COLUMN} gap-2 px-4 pt-2`}>{pinned}</View>}
         {unsaved && (
           <View className={`${COLUMN} px-4 py-2`}>
             <Notice

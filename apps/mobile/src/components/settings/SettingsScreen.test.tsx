@@ -1,6 +1,9 @@
 import { act, screen } from "@testing-library/react-native";
 
+import { sampleForecast } from "@packages/domain/forecast/test/sampleForecast";
+
 import { recordCrash } from "../../reporting/eventLog";
+import { serving } from "../../test/forecastRoutes";
 import { openScreen, renderApp, savedData } from "../../test/renderApp";
 import { fill, press } from "../../test/userSteps";
 
@@ -46,4 +49,14 @@ test("each privacy switch stops and erases its own events, which name no spot or
   await press("Usage reporting", "switch");
   await press("Usage and crash log");
   expect(await kinds()).toEqual([]);
+});
+
+test("sample weather is labelled here too, and the tide station's notice is shown in full", async () => {
+  const forecast = sampleForecast();
+  forecast.sources.weather = { kind: "sample" };
+  forecast.sources.tide.credit = "Harbour board, under its own licence";
+  await renderApp(serving(forecast));
+  await openScreen("Settings");
+  expect(await screen.findByText("Harbour board, under its own licence")).toBeOnTheScreen();
+  expect(screen.getByText("Sample weather, not a forecast")).toBeOnTheScreen();
 });

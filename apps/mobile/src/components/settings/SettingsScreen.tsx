@@ -9,16 +9,15 @@ import { setReporting } from "../../reporting/eventLog";
 import { useProfile } from "../../repositories/profileStore";
 import { DeleteAlertDataRow } from "../alerts/DeleteAlertDataRow";
 import { BackHeader } from "../common/BackHeader";
-import { InfoRow } from "../common/InfoRow";
 import { LinkRow } from "../common/LinkRow";
 import { PageFrame } from "../common/PageFrame";
 import { RowGroup } from "../common/RowGroup";
 import { SwitchRow } from "../common/SwitchRow";
 import { usePlanStatus } from "../upgrade/usePlanStatus";
+import { CreditsGroup } from "./CreditsGroup";
 import { PreferencesGroup } from "./PreferencesGroup";
 
 const REPORTS = ["usage", "crash"] as const;
-const CREDITS = ["coast", "tides", "weather"] as const;
 
 export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactElement {
   const { t } = useTranslation(["settings", "shell", "place"]);
@@ -62,15 +61,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactEl
         <LinkRow label={t("log.title")} onPress={() => navigation.navigate("EventLog")} />
         <DeleteAlertDataRow />
       </RowGroup>
-      <RowGroup title={t("credits.title")}>
-        {CREDITS.map((source) => (
-          <InfoRow
-            key={source}
-            label={t(`credits.${source}.label`)}
-            detail={t(`credits.${source}.detail`)}
-          />
-        ))}
-      </RowGroup>
+      <CreditsGroup />
     </PageFrame>
   );
 }

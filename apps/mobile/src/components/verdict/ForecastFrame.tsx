@@ -7,7 +7,7 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, View } from "react-native";
+import { ActivityIndicator } from "react-native";
 
 import type { ForecastNotice, ForecastStatus } from "../../forecast/forecastStatus";
 import { useRefresh } from "../../forecast/useRefresh";
@@ -52,15 +52,7 @@ export function ForecastFrame({ status, header, children }: ForecastFrameProps):
     );
   }
   return (
-    <PageFrame
-      refresh={{ refreshing, onRefresh }}
-      header={
-        <>
-          {header}
-          {notices.length > 0 && <View className="gap-2 px-4 pt-2">{notices}</View>}
-        </>
-      }
-    >
+    <PageFrame refresh={{ refreshing, onRefresh }} header={header} notices={notices}>
       <StaleContext value={isStale}>{children}</StaleContext>
       {status.isLoading && (
         <ActivityIndicator

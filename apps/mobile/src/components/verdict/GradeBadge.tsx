@@ -1,14 +1,13 @@
-import { type ReactElement, useContext } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { isWorthGoing, type Rating } from "@packages/domain/verdict/grade";
+import type { Rating } from "@packages/domain/verdict/grade";
 import { gradeText } from "@packages/i18n/wording/headlineText";
 
 import { usePalette } from "../../theme/usePalette";
 import { AppText } from "../common/AppText";
 import { Glyph } from "../common/Glyph";
-import { GRADE_LOOKS, lookOf } from "./gradeLooks";
-import { StaleContext } from "./staleContext";
+import { useGradeLook } from "./useGradeLook";
 
 export function GradeBadge({
   rating,
@@ -16,11 +15,7 @@ export function GradeBadge({
   rating: Pick<Rating, "verdict" | "unsafe">;
 }): ReactElement {
   const palette = usePalette();
-  const isStale = useContext(StaleContext);
-  const look = lookOf(rating);
-  // An old invitation must not look like a fresh one; an old warning may.
-  const { icon, fill, onFill } =
-    isStale && isWorthGoing(rating) ? { ...GRADE_LOOKS.unknown, icon: look.icon } : look;
+  const { icon, fill, onFill } = useGradeLook(rating);
   return (
     <View
       className={`flex-row items-center gap-1 rounded-full px-2.5 py-1 ${fill ? "" : "border border-dashed border-edge"}`}
