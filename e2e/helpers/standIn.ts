@@ -4,6 +4,7 @@ import { join } from "node:path";
 import { scratchFolder } from "@apps/backend/test/scratchFolder";
 import type { Readings } from "@packages/domain/forecast/forecast";
 import { HOUR_MS, isoTime, startOfHour } from "@packages/domain/time/durations";
+import { CALM_READINGS } from "@packages/domain/verdict/test/sampleConditions";
 
 import { DEFAULT_NOW } from "../setup/server";
 
@@ -25,14 +26,7 @@ export async function writeStandIn(
     return {
       spotId: "stand-in",
       time: isoTime(timeMs),
-      waveHeightM: 0.8,
-      swellPeriodS: 13,
-      swellDirDeg: 270,
-      windSpeedKmh: 6,
-      windDirDeg: 90,
-      weatherCode: 0,
-      seaTempC: 18,
-      airTempC: 22,
+      ...CALM_READINGS,
       seaLevelM: 0.9 - 0.8 * Math.cos((2 * Math.PI * offset) / TIDE_PERIOD_HOURS),
       ...changesAt(offset, timeMs),
     };

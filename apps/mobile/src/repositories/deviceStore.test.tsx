@@ -12,6 +12,11 @@ import { saveSpot } from "./spotStore";
 test("data saved by version 1 opens", async () => {
   const entries = Object.entries(version1).map(([key, value]) => [key, JSON.stringify(value)]);
   await renderApp({ storage: Object.fromEntries(entries), now: "2025-06-10T12:00:00Z" });
+  expect(await screen.findByLabelText(/^Surf, Guincho: Good. 1.2–1.5 m, 13 s W/)).toBeOnTheScreen();
+  await openScreen("Alerts");
+  expect(screen.getByText("1.5 m")).toBeOnTheScreen();
+  expect(screen.getByRole("switch", { name: "Guincho" })).toBeChecked();
+  expect(screen.getByRole("switch", { name: "Morning digest" })).toBeChecked();
   await openScreen("Spots");
   expect(screen.getByRole("button", { name: "Edit Guincho" })).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Edit São João" })).toBeOnTheScreen();

@@ -14,6 +14,15 @@ export const FINE_READINGS: Readings = {
   seaLevelM: 0.2,
 };
 
+/** A small, clean swell on a warm day. */
+export const CALM_READINGS: Readings = {
+  ...FINE_READINGS,
+  waveHeightM: 0.8,
+  swellPeriodS: 13,
+  seaTempC: 18,
+  airTempC: 22,
+};
+
 export function sampleConditions(
   readings: Partial<Readings> = {},
   around: Partial<Conditions> = {},

@@ -6,6 +6,7 @@ import { sampleSpot } from "@packages/domain/spot/test/sampleSpot";
 import { findTideEvents } from "@packages/domain/tide/tideEvents";
 import { HOUR_MS, isoTime } from "@packages/domain/time/durations";
 import { METRIC_UNITS } from "@packages/domain/units/units";
+import { CALM_READINGS } from "@packages/domain/verdict/test/sampleConditions";
 
 import { replyToFailure } from "../../../middleware/failures";
 import { createDeviceRoutes } from "../../device/deviceRoute";
@@ -43,14 +44,7 @@ function forecastsFrom(sea, now) {
       return {
         spotId,
         time: isoTime(ms),
-        waveHeightM: 0.8,
-        swellPeriodS: 13,
-        swellDirDeg: 270,
-        windSpeedKmh: 6,
-        windDirDeg: 90,
-        weatherCode: 0,
-        seaTempC: 18,
-        airTempC: 22,
+        ...CALM_READINGS,
         seaLevelM: 0.9 - 0.8 * Math.cos(((ms / HOUR_MS - 7) * Math.PI) / 6),
         ...sea.changesAt?.(ms, point),
       };
