@@ -30,8 +30,8 @@ const OFFSHORE = {
 };
 
 /** The first hour is the one before the present. */
-function corrected(reports, { model = MODEL, point = OCEAN_BEACH } = {}) {
-  const hours = Array.from({ length: 30 }, () => ({ ...model }));
+function corrected(reports, { model = MODEL, changes = [], point = OCEAN_BEACH } = {}) {
+  const hours = Array.from({ length: 30 }, (_, index) => ({ ...model, ...changes[index] }));
   const query = queryAt(point, { from: -1, nowMs: RUN + 20 * MINUTE_MS });
   const stations = placeStations(reports, coastline);
   return { hours, buoys: correctByBuoys(hours, stations, query, createSameWater(coastline)) };
@@ -53,6 +53,29 @@ test("a report corrects the present fully and fades over six hours, but water's 
       measures: ["waves", "wind", "water"],
     },
   ]);
+});
+
+test("an earlier report that agreed with the model leaves a later rise alone", () => {
+  const calm = { waveHeightM: 1, windSpeedKmh: 12 };
+  const report = { ...OFFSHORE, ...calm, observedAtMs: RUN - HOUR_MS };
+  const model = { ...MODEL, waveHeightM: 2.4, windSpeedKmh: 36 };
+  expect(corrected([report], { model, changes: [calm] }).hours[1]).toMatchObject({
+    waveHeightM: 2.4,
+    windSpeedKmh: 36,
+  });
+});
+
+test("a calm report calls off a gale for its own hour only", () => {
+  const model = { ...MODEL, windSpeedKmh: 48 };
+  const series = corrected([{ ...OFFSHORE, windSpeedKmh: 12 }], { model });
+  expect(column(series, "windSpeedKmh").slice(0, 8)).toEqual([48, 12, 41, 41, 41, 41, 42, 48]);
+});
+
+test("a breath of land breeze does not turn the onshore wind that follows", () => {
+  const model = { ...MODEL, windSpeedKmh: 34, windDirDeg: 270 };
+  const report = { ...OFFSHORE, windSpeedKmh: 3.6, windDirDeg: 90 };
+  const series = corrected([report], { model, changes: [{}, { windSpeedKmh: 4 }] });
+  expect(column(series, "windDirDeg").slice(1, 5)).toEqual([90, 270, 270, 270]);
 });
 
 test("where the model has nothing, a report fills the hour, and water a day", () => {
