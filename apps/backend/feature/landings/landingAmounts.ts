@@ -12,13 +12,13 @@ function valueWith(mark: "." | ",", text: string): number | null {
   return Number(`0${whole.replace(/\D/g, "")}.${fraction}`);
 }
 
-/** From amounts that read only one way. Commas between the cells are a sign of a point too. */
-export function decimalMarkOf(amounts: readonly string[], delimiter: string): DecimalMark {
+/** From amounts that read only one way. If there are none, it is the likely one. */
+export function decimalMarkOf(amounts: readonly string[], likely: DecimalMark): DecimalMark {
   const needs = (mark: "." | ",", other: "." | ","): boolean =>
     amounts.some((text) => valueWith(mark, text) !== null && valueWith(other, text) === null);
   const [point, comma] = [needs(".", ","), needs(",", ".")];
   if (point !== comma) return point ? "." : ",";
-  return !comma && delimiter === "," ? "." : null;
+  return comma ? null : likely;
 }
 
 type Amount = { column: string; text: string; isWhole: boolean };

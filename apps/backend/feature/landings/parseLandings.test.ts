@@ -36,6 +36,12 @@ test.each(
   expect(read(text)).toEqual({ catches: CLEAN, problems: [] });
 });
 
+test('between commas, "1,250" is plain in pounds and in doubt in kilograms', () => {
+  const file = (unit) => `date,port,species,${unit}\n2025-03-04,Hilo,Ahi,"1,250"`;
+  expect(read(file("lb")).catches).toMatchObject([{ quantityKg: expect.closeTo(567, 0) }]);
+  expect(read(file("kg")).problems).toEqual([expect.stringContaining("could be 1250 or 1.25")]);
+});
+
 test("pounds become kilograms", () => {
   const { catches } = read("date,port,species,lbs\n2025-03-04,Hilo,Ahi,100");
   expect(catches).toMatchObject([{ quantityKg: 45.359, count: null }]);

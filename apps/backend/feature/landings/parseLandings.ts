@@ -58,9 +58,11 @@ export function parseLandings(bytes: Buffer, regionId: string): ParsedLandings {
   const { delimiter, dateHeading, rows } = readLandingsTable(bytes);
   const dates = rows.map((row) => row.cell("date").slice(0, MAX_CELL_LENGTH));
   const amounts = rows.flatMap((row) => AMOUNT_COLUMNS.map((column) => amountText(row, column)));
+  // Commas between the cells suggest a decimal point, but some sheets quote "1,250" for 1¼ kg.
+  const favoursPoint = delimiter === "," && !rows.some((row) => row.cell("kg").includes(","));
   const notation = {
     dateOrder: dateOrderOf(dateHeading, dates),
-    decimalMark: decimalMarkOf(amounts, delimiter),
+    decimalMark: decimalMarkOf(amounts, favoursPoint ? "." : null),
   };
 
   const catches: CatchRecord[] = [];
