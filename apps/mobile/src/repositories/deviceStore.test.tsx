@@ -3,7 +3,7 @@ import { act, screen, userEvent } from "@testing-library/react-native";
 
 import { sampleSpot } from "@packages/domain/spot/test/sampleSpot";
 
-import { openScreen, renderApp, savedData } from "../test/renderApp";
+import { openScreen, relaunchApp, renderApp, savedData } from "../test/renderApp";
 import { stored } from "../test/seed";
 import version1 from "../test/storedVersion1.json";
 import { saveSpot } from "./spotStore";
@@ -45,6 +45,21 @@ test.each([
     expect(await AsyncStorage.getItem("spots.unreadable")).toBe(text);
   },
 );
+
+test("spots that the device will not hand over cannot be given up, and open once it does", async () => {
+  await renderApp({ spots: [sampleSpot()] });
+  const getItem = AsyncStorage.getItem.getMockImplementation();
+  AsyncStorage.getItem.mockImplementation((key) =>
+    key === "spots" ? Promise.reject(new Error("locked")) : getItem(key),
+  );
+  await relaunchApp();
+  AsyncStorage.getItem.mockImplementation(getItem);
+  expect(screen.queryByRole("button", { name: "Go on without it" })).toBeNull();
+
+  await userEvent.press(screen.getByRole("button", { name: "Try again" }));
+  await screen.findByRole("heading", { name: "Today" });
+  expect(await savedData("spots")).toHaveLength(1);
+});
 
 test("a damaged log is dropped without a question", async () => {
   await renderApp({ storage: { events: "{" } });

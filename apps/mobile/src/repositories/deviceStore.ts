@@ -93,9 +93,9 @@ export async function loadDeviceStores(): Promise<UnreadableStore[]> {
   return outcomes.filter((outcome) => outcome !== null);
 }
 
-/** Lets a store start empty, and keeps what it held under another key. */
+/** Lets a store start empty, and keeps what it held under another key. What it cannot copy, it leaves. */
 export async function setAside({ key }: UnreadableStore): Promise<void> {
-  const text = await AsyncStorage.getItem(key).catch(() => null);
+  const text = await AsyncStorage.getItem(key);
   if (text !== null) await AsyncStorage.setItem(`${key}.unreadable`, text);
   await AsyncStorage.removeItem(key);
 }

@@ -49,7 +49,7 @@ export const alerts = {
     notSynced: "Not synced. {{cause}}",
     unchanged: "{{cause}} Nothing was changed.",
     retry: "Retry",
-    storage: "This device did not let the app use its storage.",
+    storage: "The alerts could not be read or saved on this device.",
     moved: "Your alerts were restored on another device, so they are off on this one.",
   },
   erase: {

@@ -25,6 +25,7 @@ export const shell = {
     newer: "The data saved as “{{name}}” comes from a newer version. Update the app to keep it.",
     inaccessible: "This device did not let the app read the data saved as “{{name}}”.",
     choice: "Nothing has been changed. You can go on without this part, and keep the rest.",
+    restart: "Nothing has been changed. If this goes on, restart the device.",
     setAside: "Go on without it",
   },
   crash: {

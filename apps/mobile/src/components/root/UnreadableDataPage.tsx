@@ -17,19 +17,22 @@ async function goOnWithout(store: UnreadableStore): Promise<void> {
 
 export function UnreadableDataPage({ store, onRetry }: UnreadableDataPageProps): ReactElement {
   const { t } = useTranslation("shell");
+  const canCopy = store.cause !== "inaccessible";
   return (
     <PageFrame>
       <AppText role="heading" variant="title">
         {t("unreadable.title")}
       </AppText>
       <AppText>{t(`unreadable.${store.cause}`, { name: store.key })}</AppText>
-      <AppText tone="quiet">{t("unreadable.choice")}</AppText>
+      <AppText tone="quiet">{t(canCopy ? "unreadable.choice" : "unreadable.restart")}</AppText>
       <Button label={t("tryAgain")} onPress={onRetry} />
-      <Button
-        label={t("unreadable.setAside")}
-        variant="danger"
-        onPress={() => goOnWithout(store).then(onRetry, () => saveFailed.set(true))}
-      />
+      {canCopy && (
+        <Button
+          label={t("unreadable.setAside")}
+          variant="danger"
+          onPress={() => goOnWithout(store).then(onRetry, () => saveFailed.set(true))}
+        />
+      )}
     </PageFrame>
   );
 }
