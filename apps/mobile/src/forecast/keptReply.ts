@@ -81,12 +81,18 @@ export async function keepCurrent<Value>(reply: KeptReply<Value>): Promise<boole
   return true;
 }
 
+/** What is in memory of a reply, and how the last request for it ended. */
+export function stateOf<Value>({ key }: KeptReply<Value>): KeptState<Value> {
+  const state = queryCache.getQueryState<Kept<Value>>([KEPT, key]);
+  return { kept: state?.data, trouble: state?.error ?? null };
+}
+
 /** The reply for code outside a screen. Throws what went wrong if there is none to be had. */
 export async function currentValue<Value>(reply: KeptReply<Value>): Promise<Value> {
   await keepCurrent(reply);
-  const state = queryCache.getQueryState<Kept<Value>>([KEPT, reply.key]);
-  if (!state?.data) throw state?.error;
-  return state.data.value;
+  const { kept, trouble } = stateOf(reply);
+  if (!kept) throw trouble;
+  return kept.value;
 }
 
 /** Forgets every reply but these. */
