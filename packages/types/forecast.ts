@@ -24,7 +24,12 @@ export const forecastHourSchema = z.object({
 }) satisfies z.ZodType<ForecastHour>;
 
 const weatherOriginSchema = z.discriminatedUnion("kind", [
-  z.object({ kind: z.literal("model"), name: z.string(), runAt: isoTime }),
+  z.object({
+    kind: z.literal("model"),
+    name: z.string(),
+    runAt: isoTime,
+    lacksThunder: z.boolean().optional(),
+  }),
   z.object({ kind: z.literal("sample") }),
   z.object({ kind: z.literal("preparing") }),
 ]);
@@ -82,4 +87,8 @@ export const coastSchema = z.object({
   distanceKm: z.number(),
   meanHighWaterM: z.number().nullable(),
   meanLowWaterM: z.number().nullable(),
+  tideAtPoint: z
+    .object({ meanHighWaterM: z.number(), meanLowWaterM: z.number() })
+    .nullable()
+    .default(null),
 }) satisfies z.ZodType<Coast>;

@@ -1,9 +1,9 @@
 import type { Shore } from "@apps/backend/infra/coast/coastline";
-import { bearingDeg, between, travel } from "@apps/backend/infra/coast/flatEarth";
+import { between, travel } from "@apps/backend/infra/coast/flatEarth";
 import type { Land } from "@apps/backend/infra/coast/land";
 import { CLEAR_WATER_KM, hasHorizon, isOpenWater } from "@apps/backend/infra/coast/openness";
 import { angleBetween, wrapDegrees } from "@packages/domain/geo/angles";
-import { distanceKm, type Position } from "@packages/domain/geo/position";
+import { bearingDeg, distanceKm, type Position } from "@packages/domain/geo/position";
 import { packPositions, unpackPositions } from "@packages/domain/region/outlinePacking";
 
 import { areaKm2 } from "./landRings";

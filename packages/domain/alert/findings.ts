@@ -1,6 +1,7 @@
 import { isRunStale } from "../forecast/freshness";
+import { usableHoursOn } from "../outlook/dayPicks";
 import { dayScores } from "../outlook/dayScores";
-import type { GradedHour, Outlook } from "../outlook/outlook";
+import { type GradedHour, isChecked, type Outlook } from "../outlook/outlook";
 import { beachWindows, type HourWindow } from "../outlook/windows";
 import type { Site } from "../spot/site";
 import { DAY_MS } from "../time/durations";
@@ -19,8 +20,8 @@ type News =
   | { kind: "swell"; from: GradedHour; peakM: number; unsafeHour: GradedHour | null }
   | { kind: "visibility"; from: GradedHour; visibility: Visibility }
   | { kind: "beach"; window: HourWindow }
-  /** The hour that sets the day's score. */
-  | { kind: "digest"; hour: GradedHour };
+  /** `hour` sets the day's score. */
+  | { kind: "digest"; hour: GradedHour; unsafeHour: GradedHour | null };
 
 /** Something at a site that is worth a push. */
 export type Finding = News & { outlook: Outlook };
@@ -46,7 +47,7 @@ function findVisibility(outlook: Outlook, { visMinM }: AlertPrefs): News | null 
   for (const hour of gradedWithinADay(outlook)) {
     const visibility = hour.usable && !hour.unsafe ? visibilityOf(hour.conditions) : null;
     // The nudge keeps an exact match from falling short through binary error.
-    if (visibility && visibility.minM + 1e-9 >= visMinM) {
+    if (visibility && visibility.minM + 1e-9 >= visMinM && isChecked(outlook, hour)) {
       return { kind: "visibility", from: hour, visibility };
     }
   }
@@ -99,7 +100,9 @@ function bestOfDay(outlooks: readonly Outlook[], daysAhead: number): Finding[] {
   if (!best) return [];
   // A day cannot be written off while some of its hours are unknown.
   const isSure = isWorthGoing(best.hour) || !outlooks.some((one) => hasGaps(one, daysAhead));
-  return isSure ? [{ kind: "digest", ...best }] : [];
+  if (!isSure) return [];
+  const hours = usableHoursOn(best.outlook, best.hour.conditions.day);
+  return [{ kind: "digest", ...best, unsafeHour: hours.find(({ unsafe }) => unsafe) ?? null }];
 }
 
 /** The favourite with the best day score, if any has one: today's, or tomorrow's once it is late. */

@@ -50,8 +50,14 @@ export type CatchRecord = {
 export type Daylight = { dawn: string; dusk: string };
 
 export type WeatherOrigin =
-  /** `runAt` is the oldest run behind the present hour's readings, so old data cannot pass as new. */
-  | { kind: "model"; name: string; runAt: string }
+  | {
+      kind: "model";
+      name: string;
+      /** The oldest run behind the present hour's readings, so old data cannot pass as new. */
+      runAt: string;
+      /** It forecasts rain without the field that tells a thunderstorm from it. */
+      lacksThunder?: boolean;
+    }
   /** Generated weather or the fixed stand-in. */
   | { kind: "sample" }
   /** A source is set, but its first run is not in yet. */
@@ -94,4 +100,6 @@ export type Coast = Position & {
   /** Above chart datum; null without a tide station. */
   meanHighWaterM: number | null;
   meanLowWaterM: number | null;
+  /** The same for the water beside the point asked about, which may be a bay with another tide. */
+  tideAtPoint: { meanHighWaterM: number; meanLowWaterM: number } | null;
 };

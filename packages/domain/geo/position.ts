@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE } from "./angles";
+import { RADIANS_PER_DEGREE, wrapDegrees } from "./angles";
 
 export type Position = { lat: number; lon: number };
 
@@ -10,6 +10,12 @@ export const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
 /** How much shorter a degree of longitude is than one of latitude. */
 export function narrowingAt(lat: number): number {
   return Math.cos(lat * RADIANS_PER_DEGREE);
+}
+
+/** On a flat earth, which is near enough along one coast. */
+export function bearingDeg(from: Position, to: Position): number {
+  const east = (to.lon - from.lon) * narrowingAt(from.lat);
+  return wrapDegrees(Math.atan2(east, to.lat - from.lat) / RADIANS_PER_DEGREE);
 }
 
 /** Great-circle distance. */

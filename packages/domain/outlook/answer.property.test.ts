@@ -12,6 +12,7 @@ import {
 import { HOUR_MS, MINUTE_MS } from "../time/durations";
 import { answerFor, improvesAt } from "./answer";
 import { outlookFor } from "./outlook";
+import { isFleeting } from "./windows";
 
 const SPELLS = [
   {},
@@ -48,6 +49,7 @@ const anyAnswer = fc
     return {
       answer: answerFor(outlooks),
       usable: outlooks.flatMap(({ ahead }) => ahead.filter((hour) => hour.usable)),
+      isLasting: (hour) => !isFleeting(outlooks[0], hour),
     };
   });
 
@@ -64,10 +66,10 @@ it("answers for the first usable hour, and is good if any site then is", () => {
 });
 
 it("returns at the first good hour of any site, or else the first marginal one", () => {
-  forAnyAnswer(({ answer, usable }) => {
+  forAnyAnswer(({ answer, usable, isLasting }) => {
     if (answer.hour.verdict !== "poor") return;
-    const first = (grade) =>
-      earliest(usable.filter(({ ms, verdict }) => ms > answer.hour.ms && verdict === grade));
+    const later = usable.filter((hour) => hour.ms > answer.hour.ms && isLasting(hour));
+    const first = (grade) => earliest(later.filter(({ verdict }) => verdict === grade));
     expect(improvesAt(answer)).toBe(first("good") ?? first("marginal"));
   });
 });

@@ -2,8 +2,8 @@ import { HOUR_MS } from "../time/durations";
 import { isScored, isWorthGoing, meritOf } from "../verdict/grade";
 import { type Reason, whatWorsened } from "../verdict/reasons";
 import { type Hold, holdFrom } from "./hold";
-import { byLocalDay, type GradedHour, type Outlook, reasonsAt } from "./outlook";
-import { goodWindows, type HourWindow } from "./windows";
+import { byLocalDay, type GradedHour, isMostlyUnknown, type Outlook, reasonsAt } from "./outlook";
+import { goodWindows, type HourWindow, isFleeting } from "./windows";
 
 /** An hour at a site. */
 export type SiteHour = { outlook: Outlook; hour: GradedHour };
@@ -41,8 +41,7 @@ function bestByHour(outlooks: readonly Outlook[]): SiteHour[] {
 function daysWithData(picks: readonly SiteHour[], today: number): number {
   let days = 0;
   for (const [day, hours] of byLocalDay(picks.map(({ hour }) => hour))) {
-    const unknown = hours.filter(({ verdict }) => verdict === "unknown").length;
-    if (unknown > 0 && unknown >= hours.filter(isScored).length) break;
+    if (isMostlyUnknown(hours)) break;
     days = day - today + 1;
   }
   return days;
@@ -71,10 +70,13 @@ export function answerFor(outlooks: readonly Outlook[]): Answer | null {
   const chosen = picks[0];
   if (!chosen) return null;
   const { outlook, hour } = chosen;
-  const later = picks.slice(1);
+  const firstLater = (suits: (later: GradedHour) => boolean): SiteHour | undefined =>
+    picks.find(
+      (pick) => pick !== chosen && suits(pick.hour) && !isFleeting(pick.outlook, pick.hour),
+    );
   const good =
-    hour.verdict === "good" ? undefined : later.find((pick) => pick.hour.verdict === "good");
-  const firstBetter = later.find((pick) => isWorthGoing(pick.hour));
+    hour.verdict === "good" ? undefined : firstLater(({ verdict }) => verdict === "good");
+  const firstBetter = firstLater(isWorthGoing);
   const lastGraded = picks.filter((pick) => isScored(pick.hour)).at(-1) ?? chosen;
   return {
     outlook,

@@ -1,5 +1,6 @@
-import { meritOf, type Rating, UNRATED } from "../verdict/grade";
-import { byLocalDay, type GradedHour, type Outlook } from "./outlook";
+import { isWorthGoing, meritOf, type Rating, UNRATED } from "../verdict/grade";
+import { byLocalDay, type GradedHour, isMostlyUnknown, type Outlook } from "./outlook";
+import { isFleeting } from "./windows";
 
 export type DayScore = Rating & {
   day: number;
@@ -9,24 +10,28 @@ export type DayScore = Rating & {
   isOver: boolean;
 };
 
-function scoreDay(day: number, hours: readonly GradedHour[]): DayScore {
-  // Usable hours are one unbroken run, so neighbours here are neighbours in time.
-  const usable = hours.filter((hour) => hour.usable);
-  const held =
-    usable.length === 1
-      ? usable
-      : usable.flatMap((hour, index) => {
-          const next = usable[index + 1];
-          if (!next) return [];
-          return meritOf(next) < meritOf(hour) ? next : hour;
-        });
+/** The weaker hour of the best pair. Usable hours are one run, so neighbours here are so in time. */
+function bestHeld(outlook: Outlook, usable: readonly GradedHour[]): GradedHour | null {
   let best: GradedHour | null = null;
-  for (const hour of held) if (meritOf(hour) > meritOf(best ?? UNRATED)) best = hour;
-  const { value, verdict, unsafe } = best ?? UNRATED;
-  return { day, value, verdict, unsafe, hour: best, isOver: usable.length === 0 };
+  for (const [index, hour] of usable.entries()) {
+    const next = usable.length === 1 ? hour : usable[index + 1];
+    if (!next) break;
+    const weaker = meritOf(next) < meritOf(hour) ? next : hour;
+    if (meritOf(weaker) <= meritOf(best ?? UNRATED)) continue;
+    if (!isWorthGoing(weaker) || next === hour || !isFleeting(outlook, next)) best = weaker;
+  }
+  return best;
+}
+
+function scoreDay(outlook: Outlook, day: number, hours: readonly GradedHour[]): DayScore {
+  const usable = hours.filter((hour) => hour.usable);
+  const best = bestHeld(outlook, usable);
+  const hour = best?.verdict === "poor" && isMostlyUnknown(usable) ? null : best;
+  const { value, verdict, unsafe } = hour ?? UNRATED;
+  return { day, value, verdict, unsafe, hour, isOver: usable.length === 0 };
 }
 
 /** Each day's highest score that holds for two usable hours running. Today counts what is left. */
-export function dayScores({ ahead }: Outlook): DayScore[] {
-  return [...byLocalDay(ahead)].map(([day, hours]) => scoreDay(day, hours));
+export function dayScores(outlook: Outlook): DayScore[] {
+  return [...byLocalDay(outlook.ahead)].map(([day, hours]) => scoreDay(outlook, day, hours));
 }

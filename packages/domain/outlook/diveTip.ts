@@ -1,7 +1,7 @@
 import { isWorthGoing } from "../verdict/grade";
 import { tellingHour, usableHoursOn } from "./dayPicks";
 import type { DayScore } from "./dayScores";
-import { type GradedHour, type Outlook, reasonsAt } from "./outlook";
+import { type GradedHour, isChecked, type Outlook } from "./outlook";
 import type { Span } from "./timeline";
 import { endOfUse } from "./windows";
 
@@ -9,11 +9,6 @@ import { endOfUse } from "./windows";
 export type DiveTip =
   | { kind: "clear" | "hazy"; span: Span; hasUnsafeHours: boolean }
   | { kind: "unsafe" | "unknown" | "murky" | "dark" };
-
-/** An hour whose hazards could not all be checked is graded, but never suggested. */
-function isChecked({ site }: Outlook, hour: GradedHour): boolean {
-  return reasonsAt(site, hour).every(({ standing }) => standing !== "unchecked");
-}
 
 /** The unbroken run of hours like `pick`, cut at dawn and dusk. */
 function spanAround(outlook: Outlook, hours: readonly GradedHour[], pick: GradedHour): Span {

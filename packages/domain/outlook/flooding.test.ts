@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 
+import { NO_WEATHER } from "../forecast/forecast";
 import {
   sampleForecast,
   sampleSite,
@@ -8,7 +9,8 @@ import {
   TUESDAY_MORNING,
 } from "../forecast/test/sampleForecast";
 import { MINUTE_MS } from "../time/durations";
-import { answerFor } from "./answer";
+import { answerFor, improvesAt } from "./answer";
+import { dayScores } from "./dayScores";
 import { outlookFor } from "./outlook";
 import { seaLevelAt } from "./seaLevel";
 import { beachWindows, goodWindows } from "./windows";
@@ -49,4 +51,30 @@ test("no window or promise holds a minute at which the beach is covered", () => 
     }
   });
   fc.assert(property, { seed: 9, numRuns: 300 });
+});
+
+/** Rain today. Tomorrow the tide passes the limit at `floodHour`, on its way to a high at 12:00. */
+function beachTomorrow(floodHour) {
+  const forecast = sampleForecast(({ day, hour }) => ({
+    weatherCode: day === 1 && hour < 13 ? 0 : 65,
+    seaLevelM: sampleTide(hour, 6),
+  }));
+  const site = sampleSite("beach", { maxTideM: sampleTide(floodHour, 6) });
+  return outlookFor(site, forecast, TUESDAY_MORNING, 2);
+}
+
+test("a few minutes of sand are no return time, and no second hour of a day's score", () => {
+  expect(improvesAt(answerFor([beachTomorrow(8.05)]))).toBeNull();
+  expect(improvesAt(answerFor([beachTomorrow(8.75)]))).toBe(Date.parse("2025-06-11T08:00-07:00"));
+  expect(dayScores(beachTomorrow(9.05))[1].verdict).toBe("poor");
+  expect(dayScores(beachTomorrow(9.75))[1].verdict).toBe("good");
+});
+
+test("a day with tides and no weather has no score, though some of its hours are covered", () => {
+  const forecast = sampleForecast(({ day, hour }) => ({
+    ...(day > 0 && NO_WEATHER),
+    seaLevelM: sampleTide(hour, 10),
+  }));
+  const days = dayScores(outlookFor(sampleSite("beach"), forecast, TUESDAY_MORNING, 3));
+  expect(days.map(({ verdict }) => verdict)).toEqual(["good", "unknown", "unknown"]);
 });

@@ -1,7 +1,7 @@
 import type { Activity } from "../activity/activity";
 import type { Forecast } from "../forecast/forecast";
 import type { Site } from "../spot/site";
-import type { Rating } from "../verdict/grade";
+import { isScored, type Rating } from "../verdict/grade";
 import { rateHour } from "../verdict/rateHour";
 import { type Reason, reasonsFor } from "../verdict/reasons";
 import { beachAccess } from "../verdict/rules/beach";
@@ -35,7 +35,7 @@ function isUsable(activity: Activity, { isLight, hourOfDay }: TimelineHour): boo
   return isLight;
 }
 
-/** An hour is graded as it begins, but by now the tide may have taken the beach, or dusk fallen. */
+/** An hour is graded as it begins, but by now the tide may have taken the beach, or it may be dark. */
 function asItIsNow(
   hour: TimelineHour,
   site: Site,
@@ -46,10 +46,12 @@ function asItIsNow(
   const hasFlooded =
     beachAccess(levelNow, site.maxTideM) === "covered" &&
     beachAccess(hour.readings.seaLevelM, site.maxTideM) !== "covered";
-  const isPastDusk = timeline.daylight.some(({ endMs }) => endMs >= hour.ms && endMs < nowMs);
+  const isLightNow = timeline.daylight.some(
+    ({ startMs, endMs }) => startMs <= nowMs && nowMs <= endMs,
+  );
   return {
     ...hour,
-    isLight: hour.isLight && !isPastDusk,
+    isLight: hour.isLight && isLightNow,
     readings: hasFlooded ? { ...hour.readings, seaLevelM: levelNow } : hour.readings,
   };
 }
@@ -73,6 +75,17 @@ export function outlookFor(site: Site, forecast: Forecast, nowMs: number, days: 
 
 export function reasonsAt(site: Site, hour: GradedHour): Reason[] {
   return reasonsFor(site.activity, hour.conditions, site);
+}
+
+/** An hour whose hazards could not all be checked is graded, but never suggested. */
+export function isChecked({ site }: Outlook, hour: GradedHour): boolean {
+  return reasonsAt(site, hour).every(({ standing }) => standing !== "unchecked");
+}
+
+/** Tide tables alone can rule some hours out, which is no forecast for the rest. */
+export function isMostlyUnknown(hours: readonly GradedHour[]): boolean {
+  const unknown = hours.filter(({ verdict }) => verdict === "unknown").length;
+  return unknown > 0 && unknown >= hours.filter(isScored).length;
 }
 
 /** The hours in order, split where the local day changes. */

@@ -67,6 +67,9 @@ export function buildTimeline(forecast: Forecast, nowMs: number, days: number): 
   }
   let thunderHourBefore = isThunder(byHour.get(ms - HOUR_MS)?.weatherCode ?? null);
 
+  const { weather } = forecast.sources;
+  const lacksThunder = weather.kind === "model" && weather.lacksThunder === true;
+
   const hours: TimelineHour[] = [];
   for (let day = today; day < today + days; day++) {
     const dayEndMs = clock.startOfDay(day + 1);
@@ -84,6 +87,7 @@ export function buildTimeline(forecast: Forecast, nowMs: number, days: number): 
         readings,
         rainedAtMs: ms - lastRainMs <= RUNOFF_MS ? lastRainMs : null,
         thunderHourBefore,
+        lacksThunder,
         tideMovement: levelChange(byHour, ms),
         moonPhase: moonPhaseAt(ms),
       });

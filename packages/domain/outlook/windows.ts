@@ -27,6 +27,11 @@ export function endOfUse(outlook: Outlook, hour: GradedHour): number {
   return floodIn(outlook, hour) ?? hour.ms + HOUR_MS;
 }
 
+/** The tide takes the beach too soon into the hour for it to be worth a trip. */
+export function isFleeting(outlook: Outlook, hour: GradedHour): boolean {
+  return endOfUse(outlook, hour) < hour.ms + HOUR_MS / 2;
+}
+
 function runsOf(
   outlook: Outlook,
   hours: readonly GradedHour[],

@@ -9,6 +9,11 @@ export function isLightRain(code: number | null): boolean {
   return code !== null && LIGHT_RAIN_CODES.includes(code);
 }
 
+/** More than the lightest drizzle. */
+export function mayBringThunder(code: number | null): boolean {
+  return code !== null && code >= 53;
+}
+
 export function isThunder(code: number | null): boolean {
   return code !== null && code >= 95;
 }

@@ -5,6 +5,7 @@ import {
   sampleForecast,
   sampleSite,
   sampleTide,
+  TUESDAY_MORNING,
 } from "@packages/domain/forecast/test/sampleForecast";
 import { answerFor } from "@packages/domain/outlook/answer";
 import { outlookFor } from "@packages/domain/outlook/outlook";
@@ -193,4 +194,25 @@ it("sets each factor's reading against its need, worst first", () => {
     ["Wind", "20 kn W, onshore", "Best offshore or up to 5 kn; unsafe from 27 kn", "Fails"],
     ["Swell period", "10 s", "Best from 14 s", "−13"],
   ]);
+});
+
+describe("what is not known, or does not last", () => {
+  it("keeps rain that may be a thunderstorm from being good", () => {
+    const surfIn = (weatherCode) => {
+      const forecast = sampleForecast(() => ({ weatherCode }));
+      forecast.sources.weather.lacksThunder = true;
+      return outlookFor(sampleSite("surf"), forecast, TUESDAY_MORNING, 3);
+    };
+    expect(adviceOf(surfIn(63))).toBe("No thunder forecast to rule out a hazard. All day");
+    expect(answerFor([surfIn(63)]).hour.verdict).toBe("marginal");
+    expect(answerFor([surfIn(3)]).hour.verdict).toBe("good");
+  });
+
+  it("does not grade the dark minutes before dawn as now", () => {
+    const forecast = sampleForecast();
+    forecast.daylight[2].dawn = "2025-06-10T12:28:00.000Z";
+    const at = (time) =>
+      adviceOf(outlookFor(sampleSite("dive"), forecast, Date.parse(`2025-06-10T${time}-07:00`), 3));
+    expect([at("05:01"), at("05:30")]).toEqual(["Today 06:00 · All day", "All day"]);
+  });
 });

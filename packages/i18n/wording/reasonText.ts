@@ -10,8 +10,10 @@ export function vantageOf({ timeline, nowMs }: Outlook): Vantage {
 
 /** The reading that a factor lacks, such as "water temperature". */
 export function lackedText({ factor }: Reason, { conditions }: GradedHour): string {
-  const lacksOnlyDirection = factor === "wind" && conditions.readings.windSpeedKmh !== null;
-  return say(`reading.${lacksOnlyDirection ? "windDirection" : factor}`);
+  const { windSpeedKmh, weatherCode } = conditions.readings;
+  if (factor === "wind" && windSpeedKmh !== null) return say("reading.windDirection");
+  if (factor === "weather" && weatherCode !== null) return say("reading.thunder");
+  return say(`reading.${factor}`);
 }
 
 /** Whether the tide is missing because the point has none, rather than for this hour alone. */

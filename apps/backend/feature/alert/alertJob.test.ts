@@ -239,3 +239,23 @@ describe("a push", () => {
     },
   );
 });
+
+it("names the day's hazard in the digest", async () => {
+  const noon = Date.parse("2025-06-10T12:00-07:00");
+  rig.sea.changesAt = (ms) => (ms >= noon ? { weatherCode: 95 } : {});
+  const identity = await rig.subscribe({
+    swellThresholdM: null,
+    digest: true,
+    digestTime: "08:20",
+  });
+  await rig.job.runPass();
+  const [{ body }] = await rig.collect(identity);
+  expect(body).toMatch(/Good, score \d+, around 08:00\. Unsafe: thunder.*, from Tue 12:00\./);
+});
+
+it("sends no visibility alert while thunder cannot be ruled out", async () => {
+  rig.sea.changesAt = () => ({ weatherCode: null });
+  const identity = await rig.subscribe({ spots: [sampleSpot({ activity: "dive" })], visMinM: 5 });
+  await rig.job.runPass();
+  expect(await rig.collect(identity)).toEqual([]);
+});

@@ -1,5 +1,6 @@
 import type { Finding } from "@packages/domain/alert/findings";
 import type { PushMessage } from "@packages/domain/alert/pushMessage";
+import type { GradedHour, Outlook } from "@packages/domain/outlook/outlook";
 import type { Units } from "@packages/domain/units/units";
 import { translator } from "@packages/i18n/translator";
 import { gradeText, headlineText, siteText } from "@packages/i18n/wording/headlineText";
@@ -35,6 +36,13 @@ function titleOf(finding: Finding): string {
   }
 }
 
+function withHazard(line: string, outlook: Outlook, unsafeHour: GradedHour | null): string {
+  if (!unsafeHour) return line;
+  const [hazard = ""] = reasonTexts(outlook, unsafeHour);
+  const time = outlook.timeline.clock.format(unsafeHour.ms, DAY_AND_TIME);
+  return `${line} ${t("line.unsafe", { hazard, time })}`;
+}
+
 function lineOf(finding: Finding, units: Units): string {
   const { outlook } = finding;
   const { clock } = outlook.timeline;
@@ -44,9 +52,7 @@ function lineOf(finding: Finding, units: Units): string {
       const { from, peakM, unsafeHour } = finding;
       const height = surfRangeText(peakM, units);
       const line = t("line.swell", { site, height, time: clock.format(from.ms, DAY_AND_TIME) });
-      if (!unsafeHour) return line;
-      const [hazard = ""] = reasonTexts(outlook, unsafeHour);
-      return `${line} ${t("line.unsafe", { hazard, time: clock.format(unsafeHour.ms, DAY_AND_TIME) })}`;
+      return withHazard(line, outlook, unsafeHour);
     }
     case "visibility": {
       const time = clock.format(finding.from.ms, DAY_AND_TIME);
@@ -64,7 +70,7 @@ function lineOf(finding: Finding, units: Units): string {
       const time = clockText(hour.ms, clock);
       const line = t("line.digest", { site, score, time, grade: gradeText(hour.verdict) });
       const { figure, details } = headlineText(outlook, hour, units);
-      return `${line}\n${dotted([figure, details || null])}`;
+      return `${withHazard(line, outlook, finding.unsafeHour)}\n${dotted([figure, details || null])}`;
     }
   }
 }

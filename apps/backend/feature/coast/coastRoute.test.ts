@@ -20,6 +20,12 @@ test("a home gets its shore, region and tide range", async () => {
   });
 });
 
+test("a pin in a bay gets its own tide range beside the open shore's", async () => {
+  const coast = await (await route.request("/?lat=41.93&lon=-70.03")).json();
+  expect(coast.meanHighWaterM).toBeLessThan(2);
+  expect(coast.tideAtPoint.meanHighWaterM).toBeCloseTo(3.1, 0);
+});
+
 test("a home just outside a region's box is within reach", async () => {
   const reply = await route.request("/?lat=40.15&lon=-8.86");
   expect(await reply.json()).toMatchObject({ regionId: "portugal" });

@@ -5,19 +5,27 @@ import { regionNear } from "@packages/domain/region/region";
 import type { Coastline } from "../../infra/coast/coastline";
 import { tideStationFor } from "../../infra/tide/tideStations";
 
+function tideRangeAt(coastline: Coastline, point: Position): Coast["tideAtPoint"] {
+  const waterfront = coastline.waterfrontAt(point);
+  const station = waterfront && tideStationFor(waterfront, coastline);
+  return (
+    station && { meanHighWaterM: station.meanHighWaterM, meanLowWaterM: station.meanLowWaterM }
+  );
+}
+
 /** Null when the point is outside every region's reach. */
 export function findCoast(coastline: Coastline, point: Position): Coast | null {
   const shore = coastline.nearestOpenShore(point);
   const region = shore && regionNear(shore);
   if (!shore || !region) return null;
 
-  const waterfront = coastline.waterfrontAt(shore);
-  const station = waterfront && tideStationFor(waterfront, coastline);
+  const range = tideRangeAt(coastline, shore);
   return {
     ...shore,
     regionId: region.id,
     distanceKm: Math.round(distanceKm(point, shore) * 10) / 10,
-    meanHighWaterM: station?.meanHighWaterM ?? null,
-    meanLowWaterM: station?.meanLowWaterM ?? null,
+    meanHighWaterM: range?.meanHighWaterM ?? null,
+    meanLowWaterM: range?.meanLowWaterM ?? null,
+    tideAtPoint: tideRangeAt(coastline, point),
   };
 }

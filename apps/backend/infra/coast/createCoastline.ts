@@ -1,8 +1,8 @@
-import { distanceKm, type Position } from "@packages/domain/geo/position";
+import { bearingDeg, distanceKm, type Position } from "@packages/domain/geo/position";
 import { regionNear } from "@packages/domain/region/region";
 
 import type { Coastline, Shore, Waterfront } from "./coastline";
-import { bearingDeg, travel } from "./flatEarth";
+import { travel } from "./flatEarth";
 import type { Land } from "./land";
 import { isOpenWater } from "./openness";
 import { indexPoints } from "./pointIndex";

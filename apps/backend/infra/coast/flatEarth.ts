@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE, wrapDegrees } from "@packages/domain/geo/angles";
+import { RADIANS_PER_DEGREE } from "@packages/domain/geo/angles";
 import { KM_PER_DEGREE, narrowingAt, type Position } from "@packages/domain/geo/position";
 
 // Over the tens of kilometres that a shore is judged by, the earth's curve is below the map's error.
@@ -10,11 +10,6 @@ export function travel(from: Position, bearingDeg: number, km: number): Position
     lat: from.lat + degrees * Math.cos(bearing),
     lon: from.lon + (degrees * Math.sin(bearing)) / narrowingAt(from.lat),
   };
-}
-
-export function bearingDeg(from: Position, to: Position): number {
-  const east = (to.lon - from.lon) * narrowingAt(from.lat);
-  return wrapDegrees(Math.atan2(east, to.lat - from.lat) / RADIANS_PER_DEGREE);
 }
 
 export function between(from: Position, to: Position, share: number): Position {

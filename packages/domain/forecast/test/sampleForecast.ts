@@ -17,6 +17,7 @@ export const SAMPLE_COAST: Coast = {
   distanceKm: 1,
   meanHighWaterM: 1.4,
   meanLowWaterM: 0.3,
+  tideAtPoint: { meanHighWaterM: 1.4, meanLowWaterM: 0.3 },
 };
 
 export function sampleSite(activity: Activity, changes: Partial<Site> = {}): Site {

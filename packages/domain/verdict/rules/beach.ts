@@ -23,7 +23,7 @@ const dryWeather: Requirement = {
   limit(hour, setting) {
     const hazard = noThunder.limit(hour, setting);
     const { weatherCode } = hour.readings;
-    if (hazard || !isRain(weatherCode)) return hazard;
+    if (hazard?.kind === "unsafe" || !isRain(weatherCode)) return hazard;
     return isLightRain(weatherCode)
       ? { kind: "spoiled", cause: "lightRain" }
       : { kind: "pointless", cause: "rain" };

@@ -1,4 +1,4 @@
-import { isThunder } from "../../weather/weatherCode";
+import { isThunder, mayBringThunder } from "../../weather/weatherCode";
 import { type Limit, type Requirement, ramp } from "../requirement";
 
 /** 22 kn, Beaufort 6: about where small-craft advisories begin. */
@@ -20,10 +20,11 @@ export const noThunder: Requirement = {
   factor: "weather",
   need: {},
   pointsLost: () => 0,
-  limit({ readings, thunderHourBefore }) {
+  limit({ readings, thunderHourBefore, lacksThunder }) {
     if (isThunder(readings.weatherCode)) return { kind: "unsafe", cause: "thunder" };
     if (thunderHourBefore) return { kind: "unsafe", cause: "recentThunder" };
-    return readings.weatherCode === null ? UNCHECKED : null;
+    const isHidden = lacksThunder && mayBringThunder(readings.weatherCode);
+    return readings.weatherCode === null || isHidden ? UNCHECKED : null;
   },
   shortfall: () => "thunder",
 };

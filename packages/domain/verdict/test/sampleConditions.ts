@@ -31,6 +31,7 @@ export function sampleConditions(
     readings: { ...FINE_READINGS, ...readings },
     rainedAtMs: null,
     thunderHourBefore: false,
+    lacksThunder: false,
     tideMovement: 1,
     moonPhase: 0,
     ...around,

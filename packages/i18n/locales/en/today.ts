@@ -14,6 +14,10 @@ export const today = {
   ruledOut: "Ruled out for {{time}}, whatever the missing readings would say.",
   noScore: "No score for {{time}} without the missing readings.",
   noForecast: "No forecast for today on this device yet",
+  farCoast: {
+    message: "The home coast is the nearest open shore, {{km}} km {{direction}} of home",
+    add: "Add a spot",
+  },
   tide: {
     title: "Tide",
     rising: "{{level}} and rising",

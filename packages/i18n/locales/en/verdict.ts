@@ -83,6 +83,7 @@ export const verdict = {
     wind: "wind reading",
     windDirection: "wind direction",
     weather: "rain forecast",
+    thunder: "thunder forecast",
     tide: "tide data",
     tideFlow: "tide data",
     runoff: "rain forecast",

@@ -175,6 +175,24 @@ describe("time and runs", () => {
     expect(series.origin).toEqual({ kind: "model", name: "NOAA", runAt: isoTime(older.runAtMs) });
   });
 
+  test("a fresh run that ends early does not carry on into a stale one", () => {
+    const stale = { runAtMs: RUN - 48 * HOUR_MS };
+    const old = slicesOf([46, 52].map((step) => field("HTSGW", step, 1, stale)));
+    const fresh = slicesOf([0, 1].map((step) => field("HTSGW", step, 3)));
+    const heights = (slices) =>
+      column(seriesOf(slices, OCEAN_BEACH, { from: -1, hourCount: 5 }), "waveHeightM");
+    expect(heights([...old, ...fresh])).toEqual([1, 3, 3, null, null]);
+    expect(heights(old)).toEqual([1, 1, 1, 1, 1]);
+  });
+
+  test("rain without CAPE is marked as perhaps hiding thunder", () => {
+    const lacksThunder = (...fields) => seriesOf(slicesOf(fields)).origin.lacksThunder;
+    const rain = field("PRATE", 0, 5 / 3600);
+    expect(lacksThunder(rain)).toBe(true);
+    expect(lacksThunder(rain, field("CAPE", 0, 10))).toBeUndefined();
+    expect(lacksThunder(field("PRATE", 0, 0))).toBeUndefined();
+  });
+
   test("data that has run out keeps its age, and no data at all is being prepared", () => {
     const later = { from: 200, nowMs: RUN + 200 * HOUR_MS };
     const { origin } = seriesOf(slicesOf([field("HTSGW", 0, 1)]), OCEAN_BEACH, later);

@@ -1,4 +1,5 @@
 import type { WeatherOrigin, WeatherReadings } from "@packages/domain/forecast/forecast";
+import { isRunStale, isStaleSince } from "@packages/domain/forecast/freshness";
 import { HOUR_MS, isoTime } from "@packages/domain/time/durations";
 
 import type { WeatherQuery } from "../../forecast/weatherSource";
@@ -6,7 +7,7 @@ import { createCellPicker } from "./cellPicker";
 import type { ModelRun, ModelRuns } from "./modelRuns";
 import { ECMWF, NOAA } from "./quantities";
 import { toHundredths, toTenths, toWholeDegrees } from "./rounding";
-import { runSeries } from "./runSeries";
+import { type RunSeries, runSeries } from "./runSeries";
 import type { SameWater } from "./sameWater";
 import { at, type Series } from "./series";
 
@@ -22,6 +23,21 @@ const CENTRE_NAMES: Record<number, string> = {
   [ECMWF]: "ECMWF",
 };
 
+const READINGS = [
+  "waveHeightM",
+  "swellPeriodS",
+  "swellDirDeg",
+  "windSpeedKmh",
+  "windDirDeg",
+  "weatherCode",
+  "seaTempC",
+  "airTempC",
+] as const;
+
+function isKnown(value: number): boolean {
+  return !Number.isNaN(value);
+}
+
 function orNull(value: number): number | null {
   return Number.isNaN(value) ? null : value;
 }
@@ -31,6 +47,24 @@ function originOf(runs: ModelRun[]): WeatherOrigin {
   const names = new Set(runs.map(({ centre }) => CENTRE_NAMES[centre] ?? `Centre ${centre}`));
   const runAt = isoTime(Math.min(...runs.map(({ runAtMs }) => runAtMs)));
   return { kind: "model", name: [...names].join(", "), runAt };
+}
+
+/** What one run says of the hours from `first` on. */
+type Source = { run: ModelRun; first: number; series: RunSeries };
+
+/** The runs behind an hour's readings; if it has none, the newest that says anything. */
+function runsBehind(hour: number, sources: Source[]): ModelRun[] {
+  const behind = READINGS.flatMap(
+    (reading) =>
+      sources.find(({ series, first }) => isKnown(at(series[reading], hour - first))) ?? [],
+  );
+  const newest = sources.find(({ series }) =>
+    READINGS.some((reading) => series[reading].some(isKnown)),
+  );
+  const used = sources.filter((source) =>
+    behind.length > 0 ? behind.includes(source) : source === newest,
+  );
+  return used.map(({ run }) => run);
 }
 
 /** Takes each reading of each hour from the newest run that has it. */
@@ -46,24 +80,29 @@ export function modelSeries(
   );
   const firstHour = firstHourMs / HOUR_MS;
   const presentHour = Math.floor(nowMs / HOUR_MS);
-  const sources = runs.newestFirst.flatMap((run) => {
+  const sources = runs.newestFirst.flatMap((run): Source[] => {
     const first = Math.max(firstHour, run.firstHour);
     const count = Math.min(firstHour + hourCount, run.lastHour + 1) - first;
     if (count <= 0) return [];
-    const series = runSeries(run, picker, { first, count });
-    return [{ run, first, series, isUsed: false, isUsedNow: false }];
+    return [{ run, first, series: runSeries(run, picker, { first, count }) }];
   });
+  const behindNow = runsBehind(presentHour, sources);
+  const origin = originOf(behindNow.length > 0 ? behindNow : runs.newestFirst.slice(0, 1));
+  // A forecast that passes for current must not carry on into a stale run's hours.
+  const lastHourOf = ({ runAtMs }: ModelRun): number =>
+    isStaleSince(runAtMs, nowMs) && !isRunStale(origin, nowMs)
+      ? presentHour
+      : Number.POSITIVE_INFINITY;
 
-  function merged(reading: keyof WeatherReadings): Series {
+  function merged(reading: keyof RunSeries): Series {
     const values = new Float64Array(hourCount).fill(Number.NaN);
     for (const source of sources) {
       const series = source.series[reading];
-      for (let index = 0; index < series.length; index++) {
+      const count = Math.min(series.length, lastHourOf(source.run) - source.first + 1);
+      for (let index = 0; index < count; index++) {
         const hour = source.first + index;
         if (Number.isNaN(series[index]) || !Number.isNaN(values[hour - firstHour])) continue;
         values[hour - firstHour] = at(series, index);
-        source.isUsed = true;
-        source.isUsedNow ||= hour === presentHour;
       }
     }
     return values;
@@ -92,7 +131,9 @@ export function modelSeries(
     });
   }
 
-  const behindNow = sources.filter(({ isUsedNow }) => isUsedNow).map(({ run }) => run);
-  const newest = sources.find(({ isUsed }) => isUsed)?.run ?? runs.newestFirst[0];
-  return { hours, origin: originOf(behindNow.length > 0 || !newest ? behindNow : [newest]) };
+  const lacksThunder = merged("thunderUnseen").includes(1, Math.max(0, presentHour - firstHour));
+  return {
+    hours,
+    origin: lacksThunder && origin.kind === "model" ? { ...origin, lacksThunder } : origin,
+  };
 }

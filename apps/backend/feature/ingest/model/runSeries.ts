@@ -1,4 +1,5 @@
 import type { WeatherReadings } from "@packages/domain/forecast/forecast";
+import { mayBringThunder } from "@packages/domain/weather/weatherCode";
 
 import type { CellPicker } from "./cellPicker";
 import type { Cell } from "./keptGrid";
@@ -15,7 +16,8 @@ import {
 } from "./series";
 import { weatherCodeOf } from "./weatherCode";
 
-export type RunSeries = Record<keyof WeatherReadings, Series>;
+/** `thunderUnseen` is 1 in rain that may be a thunderstorm for all that the run can tell. */
+export type RunSeries = Record<keyof WeatherReadings | "thunderUnseen", Series>;
 
 type Read = (track: Track, cells: Cell[], hours: HourRange) => Series;
 
@@ -77,6 +79,9 @@ export function runSeries(run: ModelRun, picker: CellPicker, hours: HourRange): 
   const rainOverHour = air(nearestSeries, "rainMean", "rainSum", "rainSumUndated");
   const cloud = air(nearestSeries, "cloud", "cloudMean");
   const cape = air(nearestSeries, "cape");
+  const weatherCode = air(nearestSeries, "rainRate").map((rain, index) =>
+    weatherCodeOf(heavier(rain, at(rainOverHour, index)), at(cloud, index), at(cape, index)),
+  );
 
   return {
     waveHeightM: waves(amountSeries, "waveHeight"),
@@ -90,8 +95,9 @@ export function runSeries(run: ModelRun, picker: CellPicker, hours: HourRange): 
       winds.map(({ fromDeg }) => fromDeg),
       hours,
     ),
-    weatherCode: air(nearestSeries, "rainRate").map((rain, index) =>
-      weatherCodeOf(heavier(rain, at(rainOverHour, index)), at(cloud, index), at(cape, index)),
+    weatherCode,
+    thunderUnseen: weatherCode.map((code, index) =>
+      Number.isNaN(code) ? code : Number(mayBringThunder(code) && Number.isNaN(at(cape, index))),
     ),
     seaTempC: from(picker.sea)(amountSeries, "waterTemp", "surfaceTemp").map((celsius) =>
       celsius >= LIQUID_SEA_C.min && celsius <= LIQUID_SEA_C.max ? celsius : Number.NaN,

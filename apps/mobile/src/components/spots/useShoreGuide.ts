@@ -47,14 +47,16 @@ export function useShoreGuide(pin: Position | null): ShoreGuide {
     const facingNote = pin && t(failed ? "facing.unknown" : "facing.looking");
     return { facingDeg: null, facingNote, tideNote: null };
   }
-  const { distanceKm, meanLowWaterM: low, meanHighWaterM: high } = coast;
+  const { distanceKm, tideAtPoint: tide } = coast;
   const near = distanceKm <= SAME_SHORE_KM;
   return {
     facingDeg: near ? coast.facingDeg : null,
     facingNote: near ? null : t("facing.far", { km: Math.round(distanceKm) }),
     tideNote:
-      low === null || high === null
-        ? null
-        : t("maxTide.range", { low: roundTo(low, 1), high: roundTo(high, 1) }),
+      tide &&
+      t("maxTide.range", {
+        low: roundTo(tide.meanLowWaterM, 1),
+        high: roundTo(tide.meanHighWaterM, 1),
+      }),
   };
 }

@@ -1,9 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { AppState, RefreshControl } from "react-native";
 
 import { NO_WEATHER } from "@packages/domain/forecast/forecast";
 import {
+  SAMPLE_COAST,
   sampleForecast,
   sampleTide,
   TUESDAY_MORNING,
@@ -101,6 +102,28 @@ test("a forecast in preparation says so, and is asked for again within minutes",
   forecast = sampleForecast();
   await returnAfter(MINUTE_MS);
   await (await card("surf")).findByText("Good");
+});
+
+test("while it is in preparation, one spot asks each minute for all of them", async () => {
+  let forecast = from({ kind: "preparing" }, () => NO_WEATHER);
+  const spots = ["A", "B", "C"].map((name) => sampleSpot({ name }));
+  const { fetch } = await renderApp({ ...serving(() => forecast), profile: SURFER, spots });
+  await (await card("surf")).findByText("No data");
+  fetch.mockClear();
+  await returnAfter(MINUTE_MS);
+  expect(forecastCalls(fetch)).toHaveLength(1);
+
+  forecast = sampleForecast();
+  await returnAfter(MINUTE_MS);
+  await waitFor(() => expect(screen.queryByText("The forecast is being prepared")).toBeNull());
+  expect(forecastCalls(fetch)).toHaveLength(5);
+});
+
+test("a home coast far from home says where it is", async () => {
+  const { now, routes } = serving(sampleForecast());
+  const coast = { ...SAMPLE_COAST, lat: 32.25, distanceKm: 68.2 };
+  await renderApp({ now, routes: { ...routes, "GET /coast": () => coast }, profile: SURFER });
+  expect(await screen.findByText(/nearest open shore, 68 km S of home/)).toBeOnTheScreen();
 });
 
 test("coming back to the app moves Today on, and renews a forecast that is due", async () => {

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { HOME_COAST_ID } from "@packages/domain/spot/site";
 import { UNRATED } from "@packages/domain/verdict/grade";
 
 import { AppText } from "../common/AppText";
@@ -10,6 +11,7 @@ import { ForecastFrame } from "../verdict/ForecastFrame";
 import { SourceNotes } from "../verdict/SourceNotes";
 import { AnswerCard } from "./AnswerCard";
 import { CardTitle } from "./CardTitle";
+import { FarCoastNotice } from "./FarCoastNotice";
 import { TideCard } from "./TideCard";
 import { useToday } from "./useToday";
 
@@ -19,9 +21,11 @@ export function TodayPage(): ReactElement {
   const caveats = status.notices
     .filter(({ kind }) => kind === "stale" || kind === "sample")
     .map(({ message }) => message);
+  const gradesHomeCoast = cards.some(({ answer }) => answer?.outlook.site.id === HOME_COAST_ID);
   return (
     <ForecastFrame status={status}>
       <TabHeader title={t("shell:screen.today")} subtitle={subtitle} />
+      {gradesHomeCoast && <FarCoastNotice />}
       {cards.map(({ activity, answer }) =>
         answer ? (
           <AnswerCard key={activity} answer={answer} caveats={caveats} />
