@@ -10,10 +10,15 @@ import { ROOT } from "./places";
 
 const DIST = join(ROOT, "dist");
 const DECODER = "apps/backend/feature/ingest/load";
+const DATABASE = "apps/backend/infra/database";
 
 /** What the server opens beside its code, and the name that each has in dist/. */
 const FOLDERS = { "apps/mobile/dist": "web", "infra/drizzle/migrations": "migrations" };
-const SHIPPED = { ...FOLDERS, [`${DECODER}/decodeWorker.mjs`]: "decodeWorker.js" };
+const SHIPPED = {
+  ...FOLDERS,
+  [`${DECODER}/decodeWorker.mjs`]: "decodeWorker.js",
+  [`${DATABASE}/engineWorker.mjs`]: "engineWorker.js",
+};
 
 const relocateFiles: Plugin = {
   name: "relocate-files",
@@ -45,7 +50,11 @@ rmSync(DIST, { recursive: true, force: true });
 
 await build({
   absWorkingDir: ROOT,
-  entryPoints: { main: "apps/backend/cli/main.ts", decodeWorker: `${DECODER}/decodeTask.ts` },
+  entryPoints: {
+    main: "apps/backend/cli/main.ts",
+    decodeWorker: `${DECODER}/decodeTask.ts`,
+    engineWorker: `${DATABASE}/engine.ts`,
+  },
   outdir: DIST,
   bundle: true,
   splitting: true,

@@ -1,5 +1,4 @@
 import { createHash } from "node:crypto";
-import { setImmediate as nextTurn } from "node:timers/promises";
 
 import { and, eq, inArray, lt, ne, not, notExists, or, type SQL, sql } from "drizzle-orm";
 import { z } from "zod";
@@ -21,10 +20,10 @@ const REGIONS_DIGEST = createHash("sha256")
 /** The regions decide which nodes a slice holds. Files in another format are decoded again. */
 const FORMAT = `${FORMAT_VERSION}-${REGIONS_DIGEST.slice(0, 8)}`;
 
-/** The embedded database runs on the request thread, so it gets a few milliseconds at a time. */
-const VALUES_PER_STATEMENT = 25_000;
+/** A statement is written out, and its answer read, in a few milliseconds of the request thread. */
+const VALUES_PER_STATEMENT = 250_000;
 const ROWS_PER_STATEMENT = 100;
-const ROWS_PER_READ = 8;
+const ROWS_PER_READ = 25;
 
 const headerSchema = z.looseObject({
   quantity: z.custom<Quantity>(isQuantity),
@@ -91,10 +90,8 @@ export function createModelRepository(database: Database): ModelRepository {
               levels: Buffer.from(slice.levels.buffer).toString("base64"),
             };
           });
-          await nextTurn();
           await tx.insert(modelSlices).values(rows);
         }
-        await nextTurn();
       }),
 
     land: (keys, spent) =>
@@ -114,11 +111,7 @@ export function createModelRepository(database: Database): ModelRepository {
         const headers = await tx
           .select({ id, fileKey, quantity, centre, runAtMs, startMs, endMs, grid })
           .from(modelSlices);
-        await nextTurn();
-        for (const ids of batchesOf(spent(headers.map(checked)), ROWS_PER_STATEMENT)) {
-          await tx.delete(modelSlices).where(inArray(id, ids));
-          await nextTurn();
-        }
+        await tx.delete(modelSlices).where(isAmong(sql`${id}`, spent(headers.map(checked))));
 
         // A file is remembered for a while after its last slice, since another server may list it.
         const isEmpty = notExists(tx.select({ id }).from(modelSlices).where(isOfFile));
@@ -156,7 +149,6 @@ export function createModelRepository(database: Database): ModelRepository {
               const bytes = new Uint8Array(Buffer.from(row.levels, "base64"));
               slices.set(row.id, { ...checked(row), levels: new Uint16Array(bytes.buffer) });
             }
-            await nextTurn();
           }
           return slices;
         },

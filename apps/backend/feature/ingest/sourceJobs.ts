@@ -1,5 +1,3 @@
-import { setTimeout as sleep } from "node:timers/promises";
-
 import { sql } from "drizzle-orm";
 
 import { MINUTE_MS } from "@packages/domain/time/durations";
@@ -27,15 +25,11 @@ export type JobDependencies = {
 };
 
 const CHECK_EVERY_MS = { path: 10_000, url: 5 * MINUTE_MS };
-const REQUESTS_FIRST_MS = 20;
 
 /** The embedded database has no background processes, so it would grow by a run every six hours. */
 async function reclaimSpace(database: Database): Promise<void> {
-  for (const statement of [sql`vacuum`, sql`checkpoint`]) {
-    // Each holds up the request thread, so waiting requests go first.
-    await sleep(REQUESTS_FIRST_MS);
-    await database.execute(statement);
-  }
+  await database.execute(sql`vacuum`);
+  await database.execute(sql`checkpoint`);
 }
 
 function forecastJob(

@@ -1,12 +1,6 @@
-import { fileURLToPath } from "node:url";
-
 import type { PgDatabase, PgQueryResultHKT } from "drizzle-orm/pg-core";
 
 /** Drizzle on either engine, or a transaction. */
 export type Database = PgDatabase<PgQueryResultHKT>;
 
 export type DatabaseConnection = { database: Database; close(): Promise<void> };
-
-export const MIGRATIONS = {
-  migrationsFolder: fileURLToPath(new URL("../../../../infra/drizzle/migrations", import.meta.url)),
-};

@@ -7,6 +7,8 @@ import type { DecodeTask } from "./decodeTask";
 
 /** Each thread may hold a decoded global field and a piece of a file. */
 const MAX_THREADS = 4;
+/** For requests and the database. With only one, forecasts wait twice as long during an ingest. */
+const CORES_LEFT_FREE = 2;
 
 export type DecoderPool = {
   /** Takes over the memory of the task's pieces. */
@@ -16,8 +18,8 @@ export type DecoderPool = {
 };
 
 export function openDecoderPool(fileCount: number): DecoderPool {
-  // One core is left to the request thread.
-  const threads = Math.min(MAX_THREADS, Math.max(1, availableParallelism() - 1), fileCount);
+  const spareCores = Math.max(1, availableParallelism() - CORES_LEFT_FREE);
+  const threads = Math.min(MAX_THREADS, spareCores, fileCount);
   const pool = new Tinypool({
     filename: new URL("./decodeWorker.mjs", import.meta.url).href,
     minThreads: threads,
