@@ -46,6 +46,8 @@ export type AlertJob = {
   runPass(): Promise<void>;
 };
 
+type Tally = { checks: number; pushes: number };
+
 const EVERY_15_SECONDS = "*/15 * * * * *";
 const TIMELINES_KEPT = 2000;
 /** A timeline is for one local day, and every zone's midnight falls on a quarter hour. */
@@ -82,7 +84,7 @@ export function createAlertJob({ database, forecastAt, now, log }: AlertJobDeps)
   }
 
   /** One transaction, so a server that dies in it leaves the whole batch due and nothing sent. */
-  function runBatch(queue: Queue): Promise<boolean> {
+  function runBatch(queue: Queue): Promise<Tally> {
     return database.transaction(async (transaction) => {
       const nowMs = now();
       const checks: DeviceCheck[] = [];
@@ -97,24 +99,30 @@ export function createAlertJob({ database, forecastAt, now, log }: AlertJobDeps)
       }
       const wanted = checks.flatMap((check) => check.wanted);
       const sends = await recordNewSends(transaction, wanted, nowMs);
-      // The embedded database runs on this thread, so awaiting it lets no request in.
-      await yieldToRequests();
-      await addPushes(transaction, pushesFor(sends), nowMs);
-      await yieldToRequests();
+      const pushes = pushesFor(sends);
+      await addPushes(transaction, pushes, nowMs);
       await reschedule(transaction, queue, checks);
-      return checks.length > 0;
+      return { checks: checks.length, pushes: pushes.length };
     });
   }
 
   async function drain(): Promise<void> {
     if (owesFullCheck) await requeueAll(database, now());
     owesFullCheck = false;
+    const pass: Tally = { checks: 0, pushes: 0 };
     try {
-      // Digests go first, so that the hour's alerts never make one late.
-      while (!isStopped && ((await runBatch("digestDueAt")) || (await runBatch("alertsDueAt"))));
+      while (!isStopped) {
+        // Digests go first, so that the hour's alerts never make one late.
+        const digests = await runBatch("digestDueAt");
+        const batch = digests.checks > 0 ? digests : await runBatch("alertsDueAt");
+        if (batch.checks === 0) break;
+        pass.checks += batch.checks;
+        pass.pushes += batch.pushes;
+      }
     } finally {
       timelines.clear();
     }
+    if (pass.pushes > 0) log.info(`Alerts done: checks ${pass.checks}, pushes ${pass.pushes}`);
     await removeExpiredPushes(database, now());
   }
 

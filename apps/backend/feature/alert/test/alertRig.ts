@@ -63,7 +63,7 @@ export function createAlertRig(database, startsAt, { billing = "sandbox" } = {})
   const sea = {};
   const logged = [];
   const keep = (line) => logged.push(line);
-  const log = { info: keep, warn: keep, error: keep };
+  const log = { info() {}, warn: keep, error: keep };
   const createJob = () =>
     createAlertJob({ database, forecastAt: forecastsFrom(sea, now), now, log });
   const routes = createDeviceRoutes({ database, now, billing, wakeAlertJob: () => rig.job.wake() });

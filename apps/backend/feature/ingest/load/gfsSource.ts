@@ -38,7 +38,8 @@ type Part = { runAtMs: number; step: number; product: GfsProduct };
 /** The files of the leading steps that are there, and why the next is not. */
 type Published = { files: ModelFile[]; missing?: NotPublished };
 
-function stampOf(runAtMs: number): string {
+/** As NOAA writes it: YYYYMMDDHH. */
+export function stampOf(runAtMs: number): string {
   return isoTime(runAtMs).replace(/\D/g, "").slice(0, 10);
 }
 

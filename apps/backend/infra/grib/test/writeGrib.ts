@@ -26,7 +26,7 @@ export function gribSections(field: FieldToWrite): Buffer[] {
   const present = values.filter((value) => !Number.isNaN(value));
   const [header, data] = (field.pack ?? packSimple)(present);
   return [
-    gribSection(1, int(field.centre ?? 7, 2), [0, 0, 2, 1, 1], date(field.runAtMs), [0, 1]),
+    runSection(field),
     gridSection(field.grid),
     productSection(field),
     header,
@@ -71,6 +71,10 @@ function nodeValues({ grid, values }: FieldToWrite): number[] {
 function date(ms: number): number[] {
   const [year = 0, ...rest] = new Date(ms).toISOString().split(/\D/).slice(0, 6).map(Number);
   return [...int(year, 2), ...rest];
+}
+
+export function runSection(field: Pick<FieldToWrite, "centre" | "runAtMs">): Buffer {
+  return gribSection(1, int(field.centre ?? 7, 2), [0, 0, 2, 1, 1], date(field.runAtMs), [0, 1]);
 }
 
 function gridSection({ columns, rows, firstLat, firstLon, latStep, lonStep }: LatLonGrid): Buffer {
