@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
 
+import { MAP_TEST_IDS } from "../apps/mobile/src/testing/mapTestIds";
 import { inspectScreen } from "./helpers/inspectScreen";
 import { openApp, press, savedData, see } from "./helpers/openApp";
 import { startTestServer } from "./setup/server";
@@ -123,4 +124,37 @@ test("the drawn map zooms to a beach, pans, and lets the pin be dragged", async 
   expect(await pinOf(page)).toEqual(dragged);
   await map.click();
   expect((await pinOf(page)).lat).toBeGreaterThan(bondi.lat + 0.003);
+});
+
+test("a pinch zooms the drawn map about the fingers, and leaves the pin alone", async () => {
+  const { page, map } = await firstLaunch();
+  await openMapOf(page, "Hawaii");
+  await map.tap({ position: { x: 200, y: 150 } });
+  const pin = await pinOf(page);
+  const box = await map.boundingBox();
+  const touchscreen = await page.context().newCDPSession(page);
+  const focus = { x: box.x + 170, y: box.y + 150 };
+  const pinOffset = async () => {
+    const placed = await page.getByTestId(MAP_TEST_IDS.pin).getAttribute("transform");
+    const [x, y] = placed.match(/-?[\d.]+/g).map(Number);
+    return { x: box.x + x - focus.x, y: box.y + y - focus.y };
+  };
+  const pinch = async (from, to) => {
+    for (let step = 0; step <= 20; step++) {
+      const reach = from + ((to - from) * step) / 20;
+      await touchscreen.send("Input.dispatchTouchEvent", {
+        type: step === 0 ? "touchStart" : "touchMove",
+        touchPoints: [-1, 1].map((side, id) => ({ id, x: focus.x, y: focus.y + side * reach })),
+      });
+    }
+    await touchscreen.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+  };
+
+  // The pin starts 30 pt to the right of the fingers. Their first 30 pt or so only begin the pinch.
+  await pinch(30, 120);
+  await expect.poll(async () => (await pinOffset()).x).toBeGreaterThan(2 * 30);
+  expect(Math.abs((await pinOffset()).y)).toBeLessThan(15);
+  await pinch(120, 30);
+  await expect.poll(async () => (await pinOffset()).x).toBeLessThan(30);
+  expect(await pinOf(page)).toEqual(pin);
 });

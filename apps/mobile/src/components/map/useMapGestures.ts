@@ -37,6 +37,7 @@ export function useMapGestures(
   const [view, setView] = useState(() => viewOf(plane, openingBounds(region, pin ?? start), size));
   const [draggedTo, setDraggedTo] = useState<Point | null>(null);
   const grip = useRef<Point | null>(null);
+  const betweenFingers = useRef({ x: size.width / 2, y: size.height / 2 });
 
   const pinKm = pin && plane.toKm(pin);
   const pinAt = pinKm && toScreen(view, size, pinKm);
@@ -76,9 +77,14 @@ export function useMapGestures(
 
   const pinch = Gesture.Pinch()
     .runOnJS(true)
-    .onChange(({ scaleChange, focalX: x, focalY: y }) =>
-      setView((current) => zoomed(current, scaleChange, fromScreen(current, size, { x, y }))),
-    );
+    // The gesture's own focal point would do on a phone, but a browser measures it from the page.
+    .onTouchesMove(({ allTouches: [a, b] }) => {
+      if (a && b) betweenFingers.current = { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 };
+    })
+    .onChange(({ scaleChange }) => {
+      const at = betweenFingers.current;
+      setView((current) => zoomed(current, scaleChange, fromScreen(current, size, at)));
+    });
 
   const tap = Gesture.Tap().runOnJS(true).maxDistance(5).onStart(dropPin);
 
