@@ -62,7 +62,7 @@ test("acceptance check 7: a sandbox purchase unlocks all 10 days on all four tab
     await page.getByRole("heading", { name: tab, exact: true }).waitFor();
     await expect.poll(() => page.getByRole("radio", { name: /score \d+$/ }).count()).toBe(10);
     await page.getByRole("radio", { name: /^Thu 19/ }).click();
-    await see(page, /^Hour by hour on Thu 19 Jun/);
+    await see(page, /^Hour by hour on Thu 19$/);
   }
 });
 
@@ -115,6 +115,21 @@ test("a finger scrubs the charts sideways, and scrolls the page up and down", as
   await swipe([xAt(4), y], [xAt(5), y + 150]);
   await expect.poll(async () => (await charts.boundingBox()).y).toBeGreaterThan(box.y + 50);
   expect(await charts.textContent()).toContain("27 km/h E, offshore");
+});
+
+test("the keyboard stays out of the tabs behind, which keep their place", async () => {
+  const page = await openApp(await startCalmServer(), { path: "/surf" });
+  const charts = page.getByTestId(activityIds.charts).first();
+  await charts.scrollIntoViewIfNeeded();
+  const before = await charts.boundingBox();
+
+  await openTab(page, "Dive");
+  for (let step = 0; step < 30; step++) {
+    await page.keyboard.press("Shift+Tab");
+    expect(await page.locator("[aria-hidden=true] :focus").count()).toBe(0);
+  }
+  await openTab(page, "Surf");
+  expect(await charts.boundingBox()).toEqual(before);
 });
 
 test("every tab and Spot Detail holds up in light, in dark and at 320 pt", async () => {

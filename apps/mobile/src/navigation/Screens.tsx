@@ -1,7 +1,8 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { DefaultTheme, NavigationContainer, useIsFocused } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
 
 import { ACTIVITIES } from "@packages/domain/activity/activity";
 
@@ -26,9 +27,19 @@ import { TabBar } from "./TabBar";
 const Tab = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+/** A browser would go on laying out and painting the tabs behind, and let a keyboard reach them. */
+function TabScene({ children }: { children: ReactNode }): ReactElement {
+  const skipped = useIsFocused() ? "" : "web:[content-visibility:hidden]";
+  return <View className={`flex-1 ${skipped}`}>{children}</View>;
+}
+
 function Tabs(): ReactElement {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(bar) => <TabBar {...bar} />}>
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      tabBar={(bar) => <TabBar {...bar} />}
+    >
       <Tab.Screen name="today" component={TodayPage} />
       {ACTIVITIES.map((activity) => (
         <Tab.Screen key={activity} name={activity}>

@@ -6,7 +6,7 @@ import { ACTIVITIES } from "@packages/domain/activity/activity";
 
 import type { StackRoutes } from "./routes";
 
-const parse = { activity: z.enum(ACTIVITIES).catch("surf").parse };
+const parse = { activity: z.enum(ACTIVITIES).catch("surf").parse, day: Number };
 
 /** Gives each screen an address, so that a browser's Back and Reload work. None is an API route. */
 export const browserPaths: LinkingOptions<StackRoutes> = {

@@ -8,7 +8,8 @@ export type TabRoutes = Record<"today" | Activity, undefined>;
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  SpotDetail: { siteId: string; activity: Activity };
+  /** `day` is the local day to open on. */
+  SpotDetail: { siteId: string; activity: Activity; day?: number };
   Spots: undefined;
   SpotForm: { spotId?: string; activity?: Activity } | undefined;
   Alerts: undefined;

@@ -12,8 +12,7 @@ export const activity = {
     confirm: "Upgrade",
     cancel: "Not now",
   },
-  showAll: "Show all {{count}}",
-  showFewer: "Show fewer",
+  showMore: "Show more ({{left}} left)",
   sites: {
     title: "Best {{day}}",
     opensDetail: "Opens the spot's hours and tide",

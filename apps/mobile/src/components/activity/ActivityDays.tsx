@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useDeferredValue, useMemo } from "react";
+import { type ReactElement, type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { bestDayScores } from "@packages/domain/outlook/dayPicks";
@@ -28,20 +28,10 @@ export function ActivityDays({
 }: ActivityDaysProps): ReactElement {
   const { t } = useTranslation("activity");
   const [day, pickDay] = useChosenDay(focus);
-  // The charts take as long to draw as all the rest, so they follow a moment behind it.
-  const sectionsDay = useDeferredValue<number | null>(day, null);
-  const sections = useMemo(
-    () => sectionsDay !== null && <FocusSections outlook={focus} day={sectionsDay} />,
-    [focus, sectionsDay],
-  );
+  const scores = useMemo(() => bestDayScores(focus, outlooks), [focus, outlooks]);
   return (
     <>
-      <DayStrip
-        outlook={focus}
-        scores={bestDayScores(focus, outlooks)}
-        day={day}
-        onPick={pickDay}
-      />
+      <DayStrip outlook={focus} scores={scores} day={day} onPick={pickDay} />
       <SiteList
         title={t("sites.title", { day: onDay({ outlook: focus, day }) })}
         outlooks={outlooks}
@@ -49,7 +39,7 @@ export function ActivityDays({
       />
       {children}
       <FocusPicker focus={focus} outlooks={outlooks} onPick={onPickFocus} />
-      {sections}
+      <FocusSections outlook={focus} day={day} />
     </>
   );
 }

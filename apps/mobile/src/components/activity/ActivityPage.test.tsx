@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { RefreshControl } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
@@ -52,16 +52,24 @@ test("the charts are for the best spot until another is picked", async () => {
 });
 
 test("a long list is cut short, and a spot without a forecast is still in it", async () => {
-  const spots = Array.from({ length: 8 }, (_, index) => sampleSpot({ name: `Reef ${index}` }));
+  const spots = Array.from({ length: 18 }, (_, index) => sampleSpot({ name: `Reef ${index}` }));
   const forecastFor = (id) =>
     id === spots[0].id ? new Response("", { status: 500 }) : sampleForecast();
   await openTab("surf", { ...serving(forecastFor), spots });
   await waitFor(() => expect(cardOf(spots[0])).toHaveTextContent(/No data/));
   expect(cards()).toHaveLength(6);
-  await press(/^Show all/);
-  expect(cards()).toHaveLength(8);
+  await press("Show more (12 left)");
+  await press("Show more (2 left)");
+  expect(cards()).toHaveLength(18);
   await press(/^Wed 11/, "radio");
   expect(cards()).toHaveLength(6);
+});
+
+test("a spot's card opens its detail on the chosen day", async () => {
+  await openTab("surf", serving(sampleForecast()));
+  await press(/^Thu 12/, "radio");
+  await userEvent.press(cardOf({ id: "home" }));
+  expect(screen.getByRole("heading", { name: "Tide on Thu 12" })).toBeOnTheScreen();
 });
 
 test("a good afternoon does not hide a hazard now", async () => {
@@ -90,9 +98,11 @@ test("a scrub reads each of a 25-hour day's hours, and a gap reads as no data", 
     utcOffsets,
   });
   await openTab("surf", serving(forecast, nowMs));
+  fireEvent(charts(), "layout", { nativeEvent: { layout: { width: 250 } } });
+  await act(() => jest.advanceTimersByTimeAsync(0));
   const scrubTo = (slot) =>
     act(() => {
-      const x = (324 * (slot + 0.5)) / 25;
+      const x = 10 * slot + 5;
       fireGestureHandler(getByGestureTestId(activityIds.scrub), [{ x }, { x }, { x }]);
     });
 
@@ -116,13 +126,13 @@ test("Beach ranks the 7 best of ten days, and only three once the plan lapses", 
   await openTab("beach", { ...serving(forecast), entitlement: SUBSCRIBED });
   const ranking = () => screen.getAllByText(/^\d\. /).map(({ children }) => children.join(""));
   expect(ranking()).toHaveLength(7);
-  expect(ranking()[0]).toBe("1. Sun");
+  expect(ranking()[0]).toBe("1. Sun 15");
   expect(screen.getByText("Low 13:00, 0.0 m")).toBeOnTheScreen();
   expect(screen.getByText("10:12–15:49")).toBeOnTheScreen();
 
   await press(/^Sun 15/, "radio");
   await act(() => entitlementStore.update(() => ({ ...SUBSCRIBED, active: false })));
-  expect(ranking()).toEqual(["1. Today", "2. Tomorrow", "3. Thu"]);
+  expect(ranking()).toEqual(["1. Today", "2. Tomorrow", "3. Thu 12"]);
   expect(screen.getByRole("button", { name: "Sun 15, Locked" })).toHaveTextContent("Sun 15Locked");
   expect(screen.getByRole("radio", { name: /^Today/ })).toBeChecked();
 });
@@ -163,6 +173,12 @@ test.each([
   forecast.sources.landings = hasFeed;
   await openTab("fish", serving(forecast));
   expect(screen.getByText(message)).toBeOnTheScreen();
+});
+
+test.each(["beach", "fish"])("without tides, %s says to move the pin", async (activity) => {
+  await openTab(activity, serving(sampleForecast(() => ({ seaLevelM: null }))));
+  expect(screen.getByText("No tide data for this point, move pin offshore")).toBeOnTheScreen();
+  expect(screen.queryByText(/Try another day/)).toBeNull();
 });
 
 test("a pull fetches a new forecast only once half an hour has passed", async () => {

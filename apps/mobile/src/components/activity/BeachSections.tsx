@@ -9,6 +9,7 @@ import { clockText, spanText } from "@packages/i18n/wording/times";
 
 import { usePlanDays } from "../../repositories/entitlementStore";
 import { useProfile } from "../../repositories/profileStore";
+import { Notice } from "../common/Notice";
 import { RowGroup } from "../common/RowGroup";
 import { DayTide } from "./DayTide";
 import { dayName, onDay, type SiteDayProps } from "./dayText";
@@ -21,7 +22,8 @@ export function BeachSections({ outlook, day }: SiteDayProps): ReactElement {
   const { units } = useProfile();
   const planDays = usePlanDays();
   const { site, timeline } = outlook;
-  const { clock } = timeline;
+  const { clock, tides } = timeline;
+  if (tides.length === 0) return <Notice message={t("verdict:noTide")} />;
   const when = { day: onDay({ outlook, day }) };
   const windows = beachWindows(outlook).filter((window) => window.day === day);
   const ranking = rankBeachDays(outlook).slice(0, RANKED_DAYS);

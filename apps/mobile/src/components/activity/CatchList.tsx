@@ -37,7 +37,7 @@ export function CatchList({ outlook }: { outlook: Outlook }): ReactElement {
   const newestFirst = [...useCatches(outlook.site)].sort(
     (a, b) => Date.parse(b.date) - Date.parse(a.date),
   );
-  const { shown, toggle } = useShortList(newestFirst, outlook.site.id);
+  const { shown, more } = useShortList(newestFirst, outlook.site.id);
   const hasFeed = outlook.timeline.sources.landings;
   return (
     <RowGroup title={t("fish.catches")}>
@@ -51,7 +51,7 @@ export function CatchList({ outlook }: { outlook: Outlook }): ReactElement {
         />
       ))}
       {shown.length === 0 && <EmptyRow message={t(hasFeed ? "fish.noCatches" : "fish.noFeed")} />}
-      {toggle}
+      {more}
     </RowGroup>
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import Lock from "lucide-react-native/icons/lock";
 import Moon from "lucide-react-native/icons/moon";
-import { type ReactElement, useState } from "react";
+import { memo, type ReactElement, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
@@ -15,19 +15,27 @@ import { AppText } from "../common/AppText";
 import { ConfirmDialog } from "../common/ConfirmDialog";
 import { Glyph } from "../common/Glyph";
 import { Tappable } from "../common/Tappable";
-import { ratingText } from "./dayText";
+import { dateName, ratingText } from "./dayText";
 import { ScoreChip } from "./ScoreChip";
 
 type DayCellProps = {
   testID: string;
+  day: number;
   name: string;
   /** A locked day has none. */
   score: DayScore | undefined;
   isChosen: boolean;
-  onPress(): void;
+  onPress(day: number): void;
 };
 
-function DayCell({ testID, name, score, isChosen, onPress }: DayCellProps): ReactElement {
+const DayCell = memo(function DayCell({
+  testID,
+  day,
+  name,
+  score,
+  isChosen,
+  onPress,
+}: DayCellProps): ReactElement {
   const { t } = useTranslation("activity");
   const rating = score?.isOver ? undefined : score;
   const state = t(score ? "days.over" : "days.locked");
@@ -37,7 +45,7 @@ function DayCell({ testID, name, score, isChosen, onPress }: DayCellProps): Reac
       role={score ? "radio" : "button"}
       aria-checked={score && isChosen}
       aria-label={`${name}, ${rating ? ratingText(rating) : state}`}
-      onPress={onPress}
+      onPress={() => onPress(day)}
       className={`min-w-[76px] items-center gap-1 rounded-xl border-2 px-1.5 py-2 ${isChosen ? "border-ink" : "border-hairline"} ${score ? "bg-card" : "bg-page"}`}
     >
       <AppText weight={isChosen ? "semibold" : "regular"}>{name}</AppText>
@@ -53,7 +61,7 @@ function DayCell({ testID, name, score, isChosen, onPress }: DayCellProps): Reac
       </AppText>
     </Tappable>
   );
-}
+});
 
 type DayStripProps = {
   /** The site whose calendar the strip follows. */
@@ -68,8 +76,8 @@ export function DayStrip({ outlook, scores, day, onPick }: DayStripProps): React
   const { t } = useTranslation("activity");
   const navigation = useNavigation();
   const [promptsUpgrade, setPromptsUpgrade] = useState(false);
-  const { clock } = outlook.timeline;
-  const today = clock.dayOf(outlook.nowMs);
+  const promptUpgrade = useCallback(() => setPromptsUpgrade(true), []);
+  const today = outlook.timeline.clock.dayOf(outlook.nowMs);
   const days = Array.from({ length: SUBSCRIBER_DAYS }, (_, index) => today + index);
   return (
     <View className="-mx-4">
@@ -81,10 +89,11 @@ export function DayStrip({ outlook, scores, day, onPick }: DayStripProps): React
               <DayCell
                 key={each}
                 testID={activityIds.day(index + 1)}
-                name={index === 0 ? t("days.today") : clock.format(clock.startOfDay(each), "ddd D")}
+                day={each}
+                name={index === 0 ? t("days.today") : dateName({ outlook, day: each })}
                 score={score}
                 isChosen={each === day}
-                onPress={() => (score ? onPick(each) : setPromptsUpgrade(true))}
+                onPress={score ? onPick : promptUpgrade}
               />
             );
           })}

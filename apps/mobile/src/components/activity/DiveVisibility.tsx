@@ -64,7 +64,7 @@ export function DiveVisibility({ outlook, score }: SiteDay): ReactElement {
       <RangeBar label={t("now")} hour={outlook.ahead[0] ?? null} />
       {days.map((day) => (
         <RangeBar
-          key={day}
+          key={day - firstDay}
           label={dayName({ outlook, day })}
           hour={dayScoreOn(outlook, day).hour}
         />

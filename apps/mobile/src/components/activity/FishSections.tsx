@@ -15,7 +15,7 @@ import { EmptyRow, FactRow, WindowRow } from "./rows";
 
 export function FishSections({ outlook, day }: SiteDayProps): ReactElement {
   const { t } = useTranslation(["activity", "verdict"]);
-  const { clock } = outlook.timeline;
+  const { clock, tides } = outlook.timeline;
   const when = { day: onDay({ outlook, day }) };
   const windows = goodWindowsOn(outlook, day);
   const middayMs = clock.startOfDay(day) + DAY_MS / 2;
@@ -25,7 +25,9 @@ export function FishSections({ outlook, day }: SiteDayProps): ReactElement {
         {windows.map((window) => (
           <WindowRow key={window.startMs} title={spanText(window, clock)} score={window.score} />
         ))}
-        {windows.length === 0 && <EmptyRow message={t("fish.noWindows", when)} />}
+        {windows.length === 0 && (
+          <EmptyRow message={tides.length > 0 ? t("fish.noWindows", when) : t("verdict:noTide")} />
+        )}
         <FactRow
           label={t("verdict:factor.moon")}
           detail={t("verdict:need.moon")}

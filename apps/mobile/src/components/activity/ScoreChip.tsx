@@ -17,10 +17,11 @@ export function ScoreChip({ rating }: { rating: Rating }): ReactElement {
       className="min-h-6 flex-row items-center gap-0.5 rounded-full px-1.5"
       style={fill ? { backgroundColor: palette[fill] } : undefined}
     >
-      <Glyph icon={icon} size={fill ? 13 : 18} tone={onFill} />
       <AppText variant="caption" weight="semibold" tone={onFill}>
         {rating.value}
       </AppText>
+      {/* In front, the dash of "Marginal" would read as a minus sign. */}
+      <Glyph icon={icon} size={fill ? 13 : 18} tone={onFill} />
     </View>
   );
 }

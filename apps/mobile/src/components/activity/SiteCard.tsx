@@ -21,9 +21,9 @@ import { Tappable } from "../common/Tappable";
 import { DiveVisibility } from "./DiveVisibility";
 import { ScoredTitle } from "./ScoredTitle";
 
-type SiteLinkProps = { site: Site; rating?: Rating; children: ReactNode };
+type SiteLinkProps = { site: Site; day?: number; rating?: Rating; children: ReactNode };
 
-function SiteLink({ site, rating, children }: SiteLinkProps): ReactElement {
+function SiteLink({ site, day, rating, children }: SiteLinkProps): ReactElement {
   const { t } = useTranslation("activity");
   const navigation = useNavigation();
   return (
@@ -32,7 +32,7 @@ function SiteLink({ site, rating, children }: SiteLinkProps): ReactElement {
         testID={activityIds.site(site.id)}
         accessibilityHint={t("sites.opensDetail")}
         onPress={() =>
-          navigation.navigate("SpotDetail", { siteId: site.id, activity: site.activity })
+          navigation.navigate("SpotDetail", { siteId: site.id, activity: site.activity, day })
         }
         className="flex-row items-center gap-1 py-3 pr-2 pl-4"
       >
@@ -67,7 +67,9 @@ function HourFacts({ outlook, hour }: SiteHour): ReactElement {
         {figure !== null && <AppText weight="semibold">{figure}</AppText>}
         <AppText tone="quiet">{details}</AppText>
       </View>
-      {hour.verdict !== "good" && <AppText>{reasonTexts(outlook, hour)[0]}</AppText>}
+      {hour.verdict !== "good" && (
+        <AppText tone={hour.unsafe ? "danger" : "ink"}>{reasonTexts(outlook, hour)[0]}</AppText>
+      )}
     </>
   );
 }
@@ -81,7 +83,7 @@ export function SiteCard({ outlook, score }: SiteDay): ReactElement {
   // A good afternoon must not hide a hazard this minute.
   const hidesHazard = now?.unsafe && now.conditions.day === score.day && now !== hour;
   return (
-    <SiteLink site={site} rating={score.isOver ? undefined : score}>
+    <SiteLink site={site} day={score.day} rating={score.isOver ? undefined : score}>
       {hour ? (
         <HourFacts outlook={outlook} hour={hour} />
       ) : (

@@ -12,16 +12,17 @@ type SiteListProps = { title: string; outlooks: readonly Outlook[]; day: number 
 
 /** The sites' cards for a day, best first. */
 export function SiteList({ title, outlooks, day }: SiteListProps): ReactElement {
-  const { shown, toggle } = useShortList(rankSitesOn(outlooks, day), day);
+  const { shown, more } = useShortList(rankSitesOn(outlooks, day), day);
   return (
     <View className="gap-2 pt-2">
       <AppText role="heading" aria-level={2} variant="heading" className="px-1">
         {title}
       </AppText>
-      {shown.map(({ outlook, score }) => (
-        <SiteCard key={outlook.site.id} outlook={outlook} score={score} />
+      {shown.map(({ outlook, score }, rank) => (
+        // biome-ignore lint/suspicious/noArrayIndexKey: another day refills the cards, which is quicker than new ones.
+        <SiteCard key={rank} outlook={outlook} score={score} />
       ))}
-      {toggle}
+      {more}
     </View>
   );
 }

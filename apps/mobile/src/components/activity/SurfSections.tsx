@@ -23,7 +23,9 @@ export function SurfSections({ outlook }: SiteDayProps): ReactElement | null {
     <Card accessible className="gap-0.5">
       <ScoredTitle title={dotted([t("now"), ungraded])} rating={ungraded ? undefined : now} />
       <HeadlineRow {...headlineText(outlook, now, units)} />
-      {!ungraded && now.verdict !== "good" && <AppText>{reasonTexts(outlook, now)[0]}</AppText>}
+      {!ungraded && now.verdict !== "good" && (
+        <AppText tone={now.unsafe ? "danger" : "ink"}>{reasonTexts(outlook, now)[0]}</AppText>
+      )}
     </Card>
   );
 }

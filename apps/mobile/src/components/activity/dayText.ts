@@ -9,17 +9,25 @@ import { capitalised } from "@packages/i18n/wording/words";
 /** A site, and the local day that is chosen in the day strip. */
 export type SiteDayProps = { outlook: Outlook; day: number };
 
-/** "Tomorrow" or "Thu" */
-export function dayName({ outlook, day }: SiteDayProps): string {
-  return capitalised(dayText(outlook.timeline.clock.startOfDay(day), vantageOf(outlook)));
+/** "Thu 12", as in the day strip. */
+export function dateName({ outlook: { timeline }, day }: SiteDayProps): string {
+  return timeline.clock.format(timeline.clock.startOfDay(day), "ddd D");
 }
 
-/** "tomorrow", "on Thu" or "on Thu 19 Jun" */
-export function onDay({ outlook, day }: SiteDayProps): string {
+function nearDayText({ outlook, day }: SiteDayProps): string | null {
   const { clock } = outlook.timeline;
-  const name = dayText(clock.startOfDay(day), vantageOf(outlook));
   const isNear = day <= clock.dayOf(outlook.nowMs) + 1;
-  return isNear ? name : translator.t("verdict:time.onDay", { day: name });
+  return isNear ? dayText(clock.startOfDay(day), vantageOf(outlook)) : null;
+}
+
+/** "Tomorrow" or "Thu 12" */
+export function dayName(siteDay: SiteDayProps): string {
+  return capitalised(nearDayText(siteDay) ?? dateName(siteDay));
+}
+
+/** "tomorrow" or "on Thu 12" */
+export function onDay(siteDay: SiteDayProps): string {
+  return nearDayText(siteDay) ?? translator.t("verdict:time.onDay", { day: dateName(siteDay) });
 }
 
 /** "Good, score 84" */

@@ -4,27 +4,24 @@ import { useTranslation } from "react-i18next";
 import { Button } from "../common/Button";
 
 const SHOWN_AT_FIRST = 5;
+const SHOWN_PER_PRESS = 10;
 
-/** The head of a long list, and the button that shows the rest until `topic` changes. */
+/** The head of a long list, and the button that shows more of it until `topic` changes. */
 export function useShortList<Item>(
   items: readonly Item[],
   topic: string | number,
-): {
-  shown: readonly Item[];
-  toggle: ReactElement | null;
-} {
+): { shown: readonly Item[]; more: ReactElement | false } {
   const { t } = useTranslation("activity");
-  const [openTopic, setOpenTopic] = useState<typeof topic>();
-  if (openTopic !== undefined && openTopic !== topic) setOpenTopic(undefined);
-  const showsAll = openTopic === topic;
-  if (items.length <= SHOWN_AT_FIRST) return { shown: items, toggle: null };
+  const [opened, setOpened] = useState({ topic, count: SHOWN_AT_FIRST });
+  if (opened.topic !== topic) setOpened({ topic, count: SHOWN_AT_FIRST });
+  const { count } = opened;
   return {
-    shown: showsAll ? items : items.slice(0, SHOWN_AT_FIRST),
-    toggle: (
+    shown: items.slice(0, count),
+    more: items.length > count && (
       <Button
         variant="plain"
-        label={showsAll ? t("showFewer") : t("showAll", { count: items.length })}
-        onPress={() => setOpenTopic(showsAll ? undefined : topic)}
+        label={t("showMore", { left: items.length - count })}
+        onPress={() => setOpened({ topic, count: count + SHOWN_PER_PRESS })}
       />
     ),
   };

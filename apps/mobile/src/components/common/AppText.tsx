@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { Text, type TextProps } from "react-native";
+import { StyleSheet, Text, type TextProps } from "react-native";
 
-import type { ColourName } from "../../theme/look";
+import { type ColourName, PALETTES } from "../../theme/look";
 import { usePalette } from "../../theme/usePalette";
 
 const VARIANTS = {
@@ -13,6 +13,15 @@ const VARIANTS = {
 } as const;
 
 const WEIGHTS = { regular: "font-regular", medium: "font-medium", semibold: "font-semibold" };
+
+/** By colour. A browser gets a shared class for each, which is quicker than a style on every text. */
+const INKS = StyleSheet.create(
+  Object.fromEntries(
+    Object.values(PALETTES)
+      .flatMap((palette) => Object.values(palette))
+      .map((color) => [color, { color }]),
+  ),
+);
 
 type AppTextProps = TextProps & {
   variant?: keyof typeof VARIANTS;
@@ -33,7 +42,7 @@ export function AppText({
   return (
     <Text
       className={`${VARIANTS[variant].size} ${WEIGHTS[weight]} ${className}`}
-      style={[{ color: palette[tone] }, style]}
+      style={[INKS[palette[tone]], style]}
       {...rest}
     />
   );

@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import Svg from "react-native-svg";
 
 import { hoursOn } from "@packages/domain/outlook/dayPicks";
 import type { GradedHour, Outlook } from "@packages/domain/outlook/outlook";
@@ -19,26 +20,30 @@ import { useProfile } from "../../repositories/profileStore";
 import { waveText } from "../activity/charts/series";
 import { onDay, ratingText, type SiteDayProps, shadeNote, ungradedText } from "../activity/dayText";
 import { ScoreChip } from "../activity/ScoreChip";
-import { SkyGlyph } from "../activity/SkyGlyph";
+import { SKY_SIZE, SkyPath } from "../activity/SkyPath";
 import { AppText } from "../common/AppText";
 import { RowGroup } from "../common/RowGroup";
 
 const COLUMNS = ["time", "waves", "wind", "weather", "tide"] as const;
-/** Each column's share of the width: a metric surf range is the longest text. */
-const SHARES = { time: 10, waves: 12, wind: 10, weather: 10, tide: 8 };
 const ROW = "flex-row items-center px-2 py-1.5";
 const MISSING = "–";
 
-type CellProps = { column: keyof typeof SHARES; lines: (string | null)[]; children?: ReactNode };
+type Column = (typeof COLUMNS)[number];
 
-function Cell({ column, lines, children }: CellProps): ReactElement {
+const styles = StyleSheet.create({
+  time: { flex: 10 },
+  // A metric surf range is the longest text.
+  waves: { flex: 12 },
+  wind: { flex: 10 },
+  weather: { flex: 10 },
+  tide: { flex: 8 },
+});
+
+function Lines({ lines, column }: { lines: (string | null)[]; column?: Column }): ReactElement {
   return (
-    <View className="items-center" style={{ flex: SHARES[column] }}>
-      <AppText variant="caption" className="text-center">
-        {lines.map((line) => line ?? MISSING).join("\n")}
-      </AppText>
-      {children}
-    </View>
+    <AppText variant="caption" className="text-center" style={column && styles[column]}>
+      {lines.map((line) => line ?? MISSING).join("\n")}
+    </AppText>
   );
 }
 
@@ -75,17 +80,25 @@ function HourRow({ outlook, hour }: { outlook: Outlook; hour: GradedHour }): Rea
       accessible
       role="group"
       aria-label={spoken.join(". ")}
-      className={`${ROW} ${hour.usable ? "" : "bg-night"}`}
+      className={`${ROW} border-hairline border-b ${hour.usable ? "" : "bg-night"}`}
     >
-      <Cell column="time" lines={ungraded ? [time, ifKnown(hour.value, String)] : [time]}>
-        {!ungraded && <ScoreChip rating={hour} />}
-      </Cell>
-      <Cell column="waves" lines={waves} />
-      <Cell column="wind" lines={wind} />
-      <Cell column="weather" lines={[air]}>
-        <SkyGlyph hour={hour.conditions} />
-      </Cell>
-      <Cell column="tide" lines={[tide]} />
+      {ungraded ? (
+        <Lines column="time" lines={[time, ifKnown(hour.value, String)]} />
+      ) : (
+        <View className="items-center" style={styles.time}>
+          <Lines lines={[time]} />
+          <ScoreChip rating={hour} />
+        </View>
+      )}
+      <Lines column="waves" lines={waves} />
+      <Lines column="wind" lines={wind} />
+      <View className="items-center" style={styles.weather}>
+        <Lines lines={[air]} />
+        <Svg aria-hidden width={SKY_SIZE} height={SKY_SIZE}>
+          <SkyPath hour={hour.conditions} />
+        </Svg>
+      </View>
+      <Lines column="tide" lines={[tide]} />
     </View>
   );
 }
@@ -93,6 +106,7 @@ function HourRow({ outlook, hour }: { outlook: Outlook; hour: GradedHour }): Rea
 /** The hours of a day that are still to come. A screen reader hears each as one sentence. */
 export function HourTable({ outlook, day }: SiteDayProps): ReactElement {
   const { t } = useTranslation("activity");
+  const startMs = outlook.timeline.clock.startOfDay(day);
   const hours = hoursOn(outlook, day).filter((hour) => outlook.ahead.includes(hour));
   return (
     <RowGroup
@@ -106,15 +120,18 @@ export function HourTable({ outlook, day }: SiteDayProps): ReactElement {
             variant="caption"
             weight="semibold"
             className="text-center"
-            style={{ flex: SHARES[column] }}
+            style={styles[column]}
           >
             {t(`hourly.${column}`)}
           </AppText>
         ))}
       </View>
-      {hours.map((hour) => (
-        <HourRow key={hour.ms} outlook={outlook} hour={hour} />
-      ))}
+      <View className="-mb-px">
+        {hours.map((hour) => (
+          // By its place in the day, so that another day refills the same rows.
+          <HourRow key={hour.ms - startMs} outlook={outlook} hour={hour} />
+        ))}
+      </View>
     </RowGroup>
   );
 }

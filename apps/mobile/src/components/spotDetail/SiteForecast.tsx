@@ -1,7 +1,6 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
-import { answerFor } from "@packages/domain/outlook/answer";
 import { dayScores } from "@packages/domain/outlook/dayScores";
 import type { Outlook } from "@packages/domain/outlook/outlook";
 import { heightText } from "@packages/i18n/wording/measures";
@@ -18,21 +17,21 @@ import { AppText } from "../common/AppText";
 import { RowGroup } from "../common/RowGroup";
 import { SourceNotes } from "../verdict/SourceNotes";
 import { HourTable } from "./HourTable";
-import { VerdictCard } from "./VerdictCard";
 
-export function SiteForecast({ outlook }: { outlook: Outlook }): ReactElement {
+type SiteForecastProps = { outlook: Outlook; openOn: number | undefined };
+
+export function SiteForecast({ outlook, openOn }: SiteForecastProps): ReactElement {
   const { t } = useTranslation("activity");
   const { units } = useProfile();
-  const [day, pickDay] = useChosenDay(outlook);
-  const answer = answerFor([outlook]);
+  const [day, pickDay] = useChosenDay(outlook, openOn);
+  const scores = useMemo(() => dayScores(outlook), [outlook]);
   const { clock, tides, sources } = outlook.timeline;
   return (
     <>
-      {answer && <VerdictCard answer={answer} />}
       <AppText role="heading" aria-level={2} variant="heading" className="px-1 pt-2">
         {t("days.label")}
       </AppText>
-      <DayStrip outlook={outlook} scores={dayScores(outlook)} day={day} onPick={pickDay} />
+      <DayStrip outlook={outlook} scores={scores} day={day} onPick={pickDay} />
       <RowGroup
         title={t("detail.tide", { day: onDay({ outlook, day }) })}
         footnote={sources.tide ? tideSourceText(sources.tide) : undefined}

@@ -27,7 +27,12 @@ test("it shows the failed factor, the tides with their source, and the hours lef
   }));
   await openDetail(serving(forecast));
   expect(screen.getAllByRole("listitem")[0]).toHaveTextContent(/^Wind 35 km\/h W, onshore.*Fails$/);
-  for (const text of ["Low 10:00", "High 16:00", "Tide: La Jolla, 3 km, above MLLW"]) {
+  for (const text of [
+    "Surf · Now",
+    "Low 10:00",
+    "High 16:00",
+    "Tide: La Jolla, 3 km, above MLLW",
+  ]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
   expect(screen.getAllByText(/open-water wave height/)).toHaveLength(1);

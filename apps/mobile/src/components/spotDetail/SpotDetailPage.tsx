@@ -17,16 +17,22 @@ import { PageFrame } from "../common/PageFrame";
 import { DeleteSpotButton } from "../spots/DeleteSpotButton";
 import { ForecastFrame } from "../verdict/ForecastFrame";
 import { SiteForecast } from "./SiteForecast";
+import { VerdictCard } from "./VerdictCard";
 
-type SiteFrameProps = { sites: readonly Site[]; header: ReactNode; children?: ReactNode };
+type SiteFrameProps = {
+  sites: readonly Site[];
+  day: number | undefined;
+  header: ReactNode;
+  children?: ReactNode;
+};
 
-function SiteFrame({ sites, header, children }: SiteFrameProps): ReactElement {
+function SiteFrame({ sites, day, header, children }: SiteFrameProps): ReactElement {
   const { outlooks, status } = useOutlooks(sites);
+  const [outlook] = outlooks;
   return (
     <ForecastFrame status={status} header={header}>
-      {outlooks.map((outlook) => (
-        <SiteForecast key={outlook.site.id} outlook={outlook} />
-      ))}
+      {outlook && <VerdictCard outlook={outlook} />}
+      {outlook && <SiteForecast outlook={outlook} openOn={day} />}
       {children}
     </ForecastFrame>
   );
@@ -34,12 +40,14 @@ function SiteFrame({ sites, header, children }: SiteFrameProps): ReactElement {
 
 export function SpotDetailPage({ route, navigation }: ScreenProps<"SpotDetail">): ReactElement {
   const { t } = useTranslation(["activity", "common"]);
-  const { siteId, activity } = route.params;
+  const { siteId, activity, day } = route.params;
   const home = useHomeSites(activity);
   const spot = useSpots().find(({ id }) => id === siteId);
 
   if (siteId === HOME_COAST_ID) {
-    return <SiteFrame sites={home} header={<BackHeader title={t("common:homeCoast")} />} />;
+    return (
+      <SiteFrame sites={home} day={day} header={<BackHeader title={t("common:homeCoast")} />} />
+    );
   }
   if (!spot) {
     const name = t(`common:activity.${activity}`);
@@ -56,6 +64,7 @@ export function SpotDetailPage({ route, navigation }: ScreenProps<"SpotDetail">)
   return (
     <SiteFrame
       sites={[spot]}
+      day={day}
       header={
         <BackHeader title={siteText(spot)}>
           <IconButton

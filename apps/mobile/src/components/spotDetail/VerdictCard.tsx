@@ -2,8 +2,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import type { Answer } from "@packages/domain/outlook/answer";
+import { answerFor } from "@packages/domain/outlook/answer";
+import type { Outlook } from "@packages/domain/outlook/outlook";
 import { answerText } from "@packages/i18n/wording/answerText";
+import { dotted } from "@packages/i18n/wording/words";
 
 import { useProfile } from "../../repositories/profileStore";
 import { ScoredTitle } from "../activity/ScoredTitle";
@@ -14,15 +16,21 @@ import { FactorList } from "../verdict/FactorList";
 import { HeadlineRow } from "../verdict/HeadlineRow";
 
 /** One site's answer, with every factor behind it. */
-export function VerdictCard({ answer }: { answer: Answer }): ReactElement {
+export function VerdictCard({ outlook }: { outlook: Outlook }): ReactElement | null {
   const { t } = useTranslation(["activity", "common"]);
-  const { outlook, hour } = answer;
+  const { units } = useProfile();
+  const answer = answerFor([outlook]);
+  if (!answer) return null;
+  const { hour, isNow } = answer;
   const { activity } = outlook.site;
-  const text = answerText(answer, useProfile().units);
+  const text = answerText(answer, units);
   return (
     <Card className="gap-2">
       <View accessible className="gap-0.5">
-        <ScoredTitle title={t(`common:activity.${activity}`)} rating={hour} />
+        <ScoredTitle
+          title={dotted([t(`common:activity.${activity}`), isNow ? t("now") : null])}
+          rating={hour}
+        />
         <HeadlineRow figure={text.figure} details={text.details} />
         <View className="flex-row">
           <Advice phrases={text.advice} />

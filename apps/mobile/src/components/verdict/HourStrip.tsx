@@ -5,12 +5,11 @@ import type { GradedHour, Outlook } from "@packages/domain/outlook/outlook";
 import { HOUR_MS } from "@packages/domain/time/durations";
 
 import { usePalette } from "../../theme/usePalette";
-import { AppText } from "../common/AppText";
 import { lookOf } from "./gradeLooks";
+import { HourAxis } from "./HourAxis";
 import { StaleContext } from "./staleContext";
 
 const BAR_HEIGHT = 18;
-const LABEL_EVERY_HOURS = 3;
 /** The strip spans at least these hours, so that cards line up and short days look short. */
 const FIRST_HOUR = 6;
 const LAST_HOUR = 19;
@@ -55,23 +54,7 @@ export function HourStrip({ outlook, day }: { outlook: Outlook; day: number }): 
           <HourBar key={hour.ms} hour={hour} nowMs={outlook.nowMs} />
         ))}
       </View>
-      <View className="h-5">
-        {hours.map(
-          ({ ms, conditions: { hourOfDay } }, index) =>
-            hourOfDay % LABEL_EVERY_HOURS === 0 && (
-              <AppText
-                key={ms}
-                variant="caption"
-                tone="quiet"
-                maxFontSizeMultiplier={1.2}
-                className="absolute top-0.5"
-                style={{ left: `${(100 * index) / hours.length}%` }}
-              >
-                {String(hourOfDay).padStart(2, "0")}
-              </AppText>
-            ),
-        )}
-      </View>
+      <HourAxis hours={hours} />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Svg, { Circle, G, Line, Path, Rect, Text as SvgText } from "react-native-svg";
@@ -14,16 +14,16 @@ import { FONT_FAMILIES } from "../../theme/look";
 import { usePalette } from "../../theme/usePalette";
 import { AppText } from "../common/AppText";
 import { CHART_HEIGHT, layOutTideChart } from "./tideChartLayout";
+import { useChartWidth } from "./useChartWidth";
 
 const LABEL_WIDTH = 80;
-const PHONE_CARD_WIDTH = 324;
 
 /** The sea level over a span, with its highs and lows, the night shaded and the present marked. */
 export function TideChart({ outlook, span }: { outlook: Outlook; span: Span }): ReactElement {
   const { t } = useTranslation(["today", "verdict"]);
   const { units } = useProfile();
   const palette = usePalette();
-  const [width, setWidth] = useState(PHONE_CARD_WIDTH);
+  const [width, onLayout] = useChartWidth();
   const { timeline, nowMs } = outlook;
   const layout = layOutTideChart(timeline, span, nowMs, width);
   if (!layout)
@@ -52,7 +52,7 @@ export function TideChart({ outlook, span }: { outlook: Outlook; span: Span }): 
       role="img"
       aria-label={t("tide.chart", { turns: spoken.join(". ") })}
       className="overflow-hidden rounded-xl bg-day"
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+      onLayout={onLayout}
     >
       <Svg width="100%" height={CHART_HEIGHT}>
         {layout.nights.map((night) => (

@@ -13,19 +13,20 @@ import { AppText } from "../../common/AppText";
 import { IconButton } from "../../common/IconButton";
 import { RowGroup } from "../../common/RowGroup";
 import { GradeBadge } from "../../verdict/GradeBadge";
+import { HourAxis } from "../../verdict/HourAxis";
+import { useChartWidth } from "../../verdict/useChartWidth";
 import { onDay, type SiteDayProps, shadeNote, ungradedText } from "../dayText";
 import { slotAt } from "./chartLayout";
 import { HourChart } from "./HourChart";
 import { SERIES } from "./series";
 
-const PHONE_CARD_WIDTH = 324;
 /** A finger that first moves this far sideways scrubs; up or down, it scrolls the page. */
 const SLOP: [number, number] = [-8, 8];
 
 /** Wave, swell, wind and weather over a day, with one cursor that reads an hour from all four. */
 export function HourlyCharts({ outlook, day }: SiteDayProps): ReactElement | null {
   const { t } = useTranslation("activity");
-  const [width, setWidth] = useState(PHONE_CARD_WIDTH);
+  const [width, onLayout] = useChartWidth();
   const [pickedMs, setPickedMs] = useState<number>();
   const hours = useMemo(() => hoursOn(outlook, day), [outlook, day]);
   const scrub = useMemo(() => {
@@ -78,14 +79,9 @@ export function HourlyCharts({ outlook, day }: SiteDayProps): ReactElement | nul
           onPress={() => setPickedMs(later?.ms)}
         />
       </View>
-      <View className="px-4 py-3">
+      <View className="px-4 pb-2">
         <GestureDetector gesture={scrub} touchAction="pan-y">
-          <View
-            testID={activityIds.charts}
-            collapsable={false}
-            className="gap-2"
-            onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
-          >
+          <View testID={activityIds.charts} collapsable={false} onLayout={onLayout}>
             {SERIES.map((series) => (
               <HourChart
                 key={series.name}
@@ -96,6 +92,7 @@ export function HourlyCharts({ outlook, day }: SiteDayProps): ReactElement | nul
                 width={width}
               />
             ))}
+            <HourAxis hours={hours} />
           </View>
         </GestureDetector>
       </View>

@@ -1,6 +1,7 @@
 import { RADIANS_PER_DEGREE } from "@packages/domain/geo/angles";
 import type { GradedHour } from "@packages/domain/outlook/outlook";
 
+import { isMarked } from "../../verdict/HourAxis";
 import type { Series } from "./series";
 
 export const PLOT_HEIGHT = 72;
@@ -19,6 +20,8 @@ export type ChartLayout = {
   line: string;
   /** Over the hours that are not usable. */
   shade: string;
+  /** Above the labels of the axis that the charts share. */
+  grid: string;
   arrows: string;
   /** For each hour; null without a reading. */
   points: (Point | null)[];
@@ -80,6 +83,9 @@ export function layOutChart(
       .map(({ usable }, index) =>
         usable ? "" : `M${index * slot} 0h${slot}V${PLOT_HEIGHT}h${-slot}z`,
       )
+      .join(""),
+    grid: hours
+      .map((hour, index) => (isMarked(hour) ? `M${index * slot} 0V${PLOT_HEIGHT}` : ""))
       .join(""),
     arrows: hours
       .map(({ conditions }, index) => {
