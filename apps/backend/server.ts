@@ -47,6 +47,8 @@ export async function startServer(
 ): Promise<RunningServer> {
   const coastline = loadCoastline();
   const landings = openLandings(settings.landingsDir);
+  // Reads the feeds now, so that no request waits for its region's.
+  landings.reports();
   const sampleSea = madeUpSea(settings.forecastSource, coastline);
   const store = await openStore({ settings, coastline, now, log });
   const { database, keeper } = store;

@@ -4,19 +4,22 @@ import { findTideTurns } from "./tideTurns";
 
 type TideHour = Pick<ForecastHour, "spotId" | "time" | "seaLevelM">;
 
+/** A level for every hour from the start. */
 type Run = { spotId: string; startMs: number; levelsM: number[] };
 
 /** High and low waters, from hours that come oldest first. None is guessed across a gap. */
 export function findTideEvents(hours: readonly TideHour[]): TideEvent[] {
-  return unbrokenRuns(hours).flatMap(({ spotId, startMs, levelsM }) =>
-    findTideTurns(levelsM).map(({ type, hour, heightM }) => ({
-      spotId,
-      time: isoTime(startMs + Math.round(hour * 60) * MINUTE_MS),
-      type,
-      // Adding zero turns -0 into 0.
-      heightM: Math.round(heightM * 100) / 100 + 0,
-    })),
-  );
+  return unbrokenRuns(hours).flatMap(tideEventsOf);
+}
+
+export function tideEventsOf({ spotId, startMs, levelsM }: Run): TideEvent[] {
+  return findTideTurns(levelsM).map(({ type, hour, heightM }) => ({
+    spotId,
+    time: isoTime(startMs + Math.round(hour * 60) * MINUTE_MS),
+    type,
+    // Adding zero turns -0 into 0.
+    heightM: Math.round(heightM * 100) / 100 + 0,
+  }));
 }
 
 function unbrokenRuns(hours: readonly TideHour[]): Run[] {

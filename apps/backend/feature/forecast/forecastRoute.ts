@@ -10,8 +10,9 @@ import { validated } from "../../middleware/validated";
 import type { Forecaster } from "./forecaster";
 
 const CACHE_BYTES = 32_000_000;
-/** Half the time of the default level, for a tenth more bytes. */
-const GZIP = { level: 3 };
+/** The quickest that keep a reply under 10 KB, without catches and with a full list. */
+const QUICK_GZIP = { level: 3 };
+const TIGHT_GZIP = { level: 7, memLevel: 6 };
 
 const spotIdError = "must be 1 to 64 characters";
 const querySchema = positionQuerySchema.extend({
@@ -40,8 +41,10 @@ export function createForecastRoute(forecaster: Forecaster) {
     const key = `${forecaster.revisionAt(point)} ${encoding} ${lat} ${lon} ${spotId}`;
     let bytes = replies.get(key);
     if (!bytes) {
-      const json = JSON.stringify(forecaster.forecastAt(point, spotId));
-      bytes = encoding === "gzip" ? gzipSync(json, GZIP) : Buffer.from(json);
+      const forecast = forecaster.forecastAt(point, spotId);
+      const json = JSON.stringify(forecast);
+      const effort = forecast.catches.length > 0 ? TIGHT_GZIP : QUICK_GZIP;
+      bytes = encoding === "gzip" ? gzipSync(json, effort) : Buffer.from(json);
       replies.set(key, bytes);
     }
     return c.body(bytes, 200, encoding === "gzip" ? GZIP_HEADERS : PLAIN_HEADERS);

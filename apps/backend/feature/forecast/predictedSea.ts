@@ -1,7 +1,7 @@
 import { LRUCache } from "lru-cache";
 
 import { type ForecastHour, NO_WEATHER } from "@packages/domain/forecast/forecast";
-import { findTideEvents } from "@packages/domain/tide/tideEvents";
+import { tideEventsOf } from "@packages/domain/tide/tideEvents";
 import { HOUR_MS, isoTime } from "@packages/domain/time/durations";
 
 import type { Coastline } from "../../infra/coast/coastline";
@@ -24,27 +24,32 @@ export function createPredictedSea(weather: WeatherSource, coastline: Coastline)
       const station = waterfront && tideStationFor(waterfront, coastline);
       const series = weather.seriesAt({ point, waterfront, firstHourMs, hourCount, nowMs });
 
-      const tideFromMs = firstHourMs - TIDE_MARGIN_HOURS * HOUR_MS;
-      const tideHourCount = hourCount + 2 * TIDE_MARGIN_HOURS;
-      const levels = station?.levels(tideFromMs, tideHourCount);
-      const tideHours = Array.from({ length: tideHourCount }, (_, index) => ({
-        spotId,
-        time: hourNames.memo(tideFromMs + index * HOUR_MS),
-        seaLevelM: levels?.[index] ?? null,
-      }));
+      const startMs = firstHourMs - TIDE_MARGIN_HOURS * HOUR_MS;
+      const levelsM = station?.levels(startMs, hourCount + 2 * TIDE_MARGIN_HOURS) ?? [];
 
-      const hours = tideHours.slice(TIDE_MARGIN_HOURS, -TIDE_MARGIN_HOURS).map(
-        ({ time, seaLevelM }, index): ForecastHour => ({
+      const hours: ForecastHour[] = [];
+      for (let index = 0; index < hourCount; index++) {
+        const readings = series.hours[index] ?? NO_WEATHER;
+        // What seldom changes from hour to hour comes together, which compresses better.
+        hours.push({
+          seaTempC: readings.seaTempC,
+          weatherCode: readings.weatherCode,
           spotId,
-          time,
-          ...(series.hours[index] ?? NO_WEATHER),
-          seaLevelM,
-        }),
-      );
+          time: hourNames.memo(firstHourMs + index * HOUR_MS),
+          waveHeightM: readings.waveHeightM,
+          swellPeriodS: readings.swellPeriodS,
+          swellDirDeg: readings.swellDirDeg,
+          windSpeedKmh: readings.windSpeedKmh,
+          windDirDeg: readings.windDirDeg,
+          airTempC: readings.airTempC,
+          seaLevelM: levelsM[TIDE_MARGIN_HOURS + index] ?? null,
+        });
+      }
+      const tides = tideEventsOf({ spotId, startMs, levelsM });
       const [from, until] = [isoTime(firstHourMs), isoTime(firstHourMs + hourCount * HOUR_MS)];
       return {
         hours,
-        tides: findTideEvents(tideHours).filter(({ time }) => time >= from && time < until),
+        tides: tides.filter(({ time }) => time >= from && time < until),
         sources: { weather: series.origin, buoys: series.buoys, tide: station?.origin ?? null },
       };
     },

@@ -1,4 +1,5 @@
 import { createHash } from "node:crypto";
+import { setImmediate as yieldToRequests } from "node:timers/promises";
 
 import pLimit from "p-limit";
 
@@ -7,7 +8,7 @@ import type { Coastline } from "../../infra/coast/coastline";
 import type { WeatherSource } from "../forecast/weatherSource";
 import type { BuoyRepository } from "./buoy/buoyRepository";
 import { correctByBuoys, placeStations } from "./buoy/correctByBuoys";
-import { assembleRuns } from "./model/modelRuns";
+import { assembleRuns, buildTracks, type Track } from "./model/modelRuns";
 import { modelSeries } from "./model/modelSeries";
 import { createSameWater } from "./model/sameWater";
 import type { Slice } from "./model/slice";
@@ -40,7 +41,12 @@ export function createStoredWeather(
     const revision = await models.revision();
     if (revision === modelRevision) return;
     slices = await models.landedSlices(slices);
-    runs = assembleRuns([...slices.values()]);
+    const tracks: Track[] = [];
+    for (const track of buildTracks([...slices.values()])) {
+      tracks.push(track);
+      await yieldToRequests();
+    }
+    runs = assembleRuns(tracks);
     modelRevision = revision;
   }
 

@@ -40,6 +40,21 @@ test("a server sends the last 14 local days, and follows the file as it changes"
   expect(await served()).toBe("no feed");
 });
 
+test("a forecast with a full list of catches is under 10 KB compressed", async () => {
+  const folder = await scratchFolder();
+  const rows = Array.from(
+    { length: 300 },
+    (_, n) => `2025-03-${10 + (n % 11)},Port ${n % 7},Fish ${(n * n) % 23},${(n ** 3 % 499) + 1}`,
+  );
+  await writeFile(join(folder, "socal.csv"), HEADINGS + rows.join("\n"));
+  const server = await startTestServer({ LANDINGS_DIR: folder, FIXED_NOW: "2025-03-21T03:00Z" });
+  onTestFinished(server.stop);
+
+  const reply = await server.fetch(`/forecast?spotId=${crypto.randomUUID()}&lat=32.85&lon=-117.27`);
+  expect((await reply.json()).catches).toHaveLength(200);
+  expect(Number(reply.headers.get("Content-Length"))).toBeLessThan(10_000);
+});
+
 test("a busy harbour's catches and faults are cut short, and a huge file is refused", async () => {
   const folder = await scratchFolder();
   const landings = openLandings(folder);

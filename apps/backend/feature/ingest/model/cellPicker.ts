@@ -1,8 +1,8 @@
 import { distanceKm, type Position } from "@packages/domain/geo/position";
 
+import { hasAnyValue, valueAtStep } from "./history";
 import { type Cell, cellsNear, type KeptGrid } from "./keptGrid";
 import type { ModelRun, ModelRuns, Track } from "./modelRuns";
-import { valueAt } from "./slice";
 
 const CELLS_BLENDED = 4;
 /** Bounds the search on a very fine grid. */
@@ -19,10 +19,6 @@ export type CellPicker = {
   /** Sea cells if there are any, else the nearest. */
   air(track: Track, run: ModelRun): Cell[];
 };
-
-function hasValues({ slices }: Track, { slot }: Cell): boolean {
-  return slices.some((slice) => !Number.isNaN(valueAt(slice, slot)));
-}
 
 function remembered<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
   const known = new Map<Key, Value>();
@@ -45,7 +41,7 @@ export function createCellPicker(
     const cells: Cell[] = [];
     let tried = 0;
     for (const cell of near(track.kept)) {
-      if (!hasValues(track, cell)) continue;
+      if (!hasAnyValue(track.history, cell.slot)) continue;
       if (accepts(cell)) cells.push(cell);
       if (cells.length === CELLS_BLENDED || ++tried === CELLS_TRIED) break;
     }
@@ -54,13 +50,13 @@ export function createCellPicker(
 
   function isMaskedAsLand(cell: Cell, { kept }: Track, run: ModelRun): boolean {
     const mask = landMasks.get(kept.key);
-    if (mask) return valueAt(mask, cell.slot) >= 0.5;
+    if (mask) return valueAtStep(mask, cell.slot, 0) >= 0.5;
     return (run.tracks.get("waveHeight") ?? []).some((waves) => {
       const twin = near(waves.kept).find(
         (other) =>
           Math.abs(other.km - cell.km) < SAME_NODE_KM && distanceKm(other, cell) < SAME_NODE_KM,
       );
-      return twin !== undefined && !hasValues(waves, twin);
+      return twin !== undefined && !hasAnyValue(waves.history, twin.slot);
     });
   }
 

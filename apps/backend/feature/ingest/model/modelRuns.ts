@@ -1,13 +1,18 @@
 import { HOUR_MS } from "@packages/domain/time/durations";
 
 import { groupBy } from "../lists";
+import { type History, historyOf } from "./history";
 import { gridKey, type KeptGrid, keptGridOf } from "./keptGrid";
 import type { Quantity } from "./quantities";
 import type { Slice, SliceHeader } from "./slice";
 import { type Timeline, timelineOf } from "./timeline";
 
 /** One quantity of one run on one grid, through time. */
-export type Track = { quantity: Quantity; kept: KeptGrid; slices: Slice[]; timeline: Timeline };
+export type Track = Pick<SliceHeader, "quantity" | "runAtMs" | "centre"> & {
+  kept: KeptGrid;
+  history: History;
+  timeline: Timeline;
+};
 
 export type ModelRun = {
   runAtMs: number;
@@ -22,7 +27,7 @@ export type ModelRun = {
 export type ModelRuns = {
   newestFirst: ModelRun[];
   /** By grid key. A mask serves every run on its grid. */
-  landMasks: Map<string, Slice>;
+  landMasks: Map<string, History>;
 };
 
 /** Splits slices by quantity, run and grid, each group in order of time. */
@@ -33,24 +38,27 @@ export function groupIntoTracks<Item extends SliceHeader>(slices: Item[]): Item[
   return [...groupBy(inOrder, trackKey).values()];
 }
 
-function trackOf(slices: Slice[]): Track[] {
-  const [first] = slices;
-  if (!first) return [];
-  const timeline = timelineOf(slices);
-  return [{ quantity: first.quantity, kept: keptGridOf(first.grid), slices, timeline }];
+/** One at a time, because each track of a global run takes about ten milliseconds. */
+export function* buildTracks(slices: Slice[]): Generator<Track> {
+  for (const steps of groupIntoTracks(slices)) {
+    const [first] = steps;
+    if (!first) continue;
+    const { quantity, runAtMs, centre, grid } = first;
+    const [history, timeline] = [historyOf(steps), timelineOf(steps)];
+    yield { quantity, runAtMs, centre, kept: keptGridOf(grid), history, timeline };
+  }
 }
 
-function runOf(slices: Slice[]): ModelRun[] {
-  const [first] = slices;
-  if (!first) return [];
+function runOf(unsorted: Track[]): ModelRun[] {
   const cellSize = ({ kept: { grid } }: Track): number => Math.abs(grid.latStep * grid.lonStep);
-  const tracks = groupIntoTracks(slices)
-    .flatMap(trackOf)
-    .sort((a, b) => cellSize(a) - cellSize(b));
-  const isLoneStep = slices.every(({ endMs }) => endMs === first.endMs);
-  const hours = isLoneStep
-    ? [first.endMs / HOUR_MS]
-    : tracks.flatMap(({ timeline }) => [...timeline.keys()]);
+  const tracks = unsorted.toSorted((a, b) => cellSize(a) - cellSize(b));
+  const [first] = tracks;
+  if (!first) return [];
+  const endsMs = [...new Set(tracks.flatMap(({ history }) => [...history.endsMs]))];
+  const hours =
+    endsMs.length === 1
+      ? endsMs.map((endMs) => endMs / HOUR_MS)
+      : tracks.flatMap(({ timeline }) => [...timeline.keys()]);
   return [
     {
       runAtMs: first.runAtMs,
@@ -62,14 +70,14 @@ function runOf(slices: Slice[]): ModelRun[] {
   ];
 }
 
-export function assembleRuns(slices: Slice[]): ModelRuns {
-  const masks = slices.filter(({ quantity }) => quantity === "land");
-  const readings = slices.filter(({ quantity }) => quantity !== "land");
+export function assembleRuns(tracks: Track[]): ModelRuns {
+  const masks = tracks.filter(({ quantity }) => quantity === "land");
+  const readings = tracks.filter(({ quantity }) => quantity !== "land");
   const byRun = groupBy(readings, ({ runAtMs, centre }) => `${runAtMs} ${centre}`);
   return {
     newestFirst: [...byRun.values()]
       .flatMap(runOf)
       .sort((a, b) => b.runAtMs - a.runAtMs || a.centre - b.centre),
-    landMasks: new Map(masks.map((mask) => [gridKey(mask.grid), mask])),
+    landMasks: new Map(masks.map(({ kept, history }) => [kept.key, history])),
   };
 }

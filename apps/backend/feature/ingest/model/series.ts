@@ -1,9 +1,8 @@
 import { RADIANS_PER_DEGREE } from "@packages/domain/geo/angles";
 
+import { valueAtStep } from "./history";
 import type { Cell } from "./keptGrid";
 import type { Track } from "./modelRuns";
-import { valueAt } from "./slice";
-import type { Mix } from "./timeline";
 
 /** In hours since 1970. */
 export type HourRange = { first: number; count: number };
@@ -25,17 +24,6 @@ function weightOf({ km }: Cell): number {
   return 1 / (km * km + 1e-6);
 }
 
-function amountAt({ from, to, fromWeight, toWeight }: Mix, slot: number): number {
-  return valueAt(from, slot) * fromWeight + valueAt(to, slot) * toWeight;
-}
-
-/** Speeds are mixed, not vectors, or a gale that swings round between steps would read as a calm. */
-function speedAt(u: Mix, v: Mix, slot: number): number {
-  const from = Math.sqrt(valueAt(u.from, slot) ** 2 + valueAt(v.from, slot) ** 2);
-  const to = Math.sqrt(valueAt(u.to, slot) ** 2 + valueAt(v.to, slot) ** 2);
-  return from * u.fromWeight + to * u.toWeight;
-}
-
 export function at(series: Series, index: number): number {
   return series[index] ?? Number.NaN;
 }
@@ -54,7 +42,11 @@ export function firstOf(candidates: Series[], hours: HourRange): Series {
 }
 
 /** A blend of the cells that have a value. */
-export function amountSeries({ timeline }: Track, cells: Cell[], hours: HourRange): Series {
+export function amountSeries(
+  { history, timeline }: Track,
+  cells: Cell[],
+  hours: HourRange,
+): Series {
   const series = emptySeries(hours);
   for (let index = 0; index < hours.count; index++) {
     const mix = timeline.get(hours.first + index);
@@ -62,7 +54,9 @@ export function amountSeries({ timeline }: Track, cells: Cell[], hours: HourRang
     let sum = 0;
     let weights = 0;
     for (const cell of cells) {
-      const value = amountAt(mix, cell.slot);
+      const value =
+        valueAtStep(history, cell.slot, mix.from) * mix.fromWeight +
+        valueAtStep(history, cell.slot, mix.to) * mix.toWeight;
       if (Number.isNaN(value)) continue;
       sum += value * weightOf(cell);
       weights += weightOf(cell);
@@ -73,13 +67,17 @@ export function amountSeries({ timeline }: Track, cells: Cell[], hours: HourRang
 }
 
 /** At the nearest cell. Between steps it turns the short way round. */
-export function directionSeries({ timeline }: Track, [cell]: Cell[], hours: HourRange): Series {
+export function directionSeries(
+  { history, timeline }: Track,
+  [cell]: Cell[],
+  hours: HourRange,
+): Series {
   const series = emptySeries(hours);
   for (let index = 0; cell && index < hours.count; index++) {
     const mix = timeline.get(hours.first + index);
     if (!mix) continue;
-    const from = valueAt(mix.from, cell.slot);
-    const turn = (valueAt(mix.to, cell.slot) - from) * RADIANS_PER_DEGREE;
+    const from = valueAtStep(history, cell.slot, mix.from);
+    const turn = (valueAtStep(history, cell.slot, mix.to) - from) * RADIANS_PER_DEGREE;
     const across = Math.sin(turn) * mix.toWeight;
     const along = mix.fromWeight + Math.cos(turn) * mix.toWeight;
     series[index] = from + Math.atan2(across, along) / RADIANS_PER_DEGREE;
@@ -94,18 +92,30 @@ export function windSeries(
 ): { speedKmh: Series; fromDeg: Series } {
   const speedKmh = emptySeries(hours);
   const fromDeg = emptySeries(hours);
+  const isSameTime = (eastStep: number, northStep: number): boolean =>
+    east.history.endsMs[eastStep] === north.history.endsMs[northStep];
   for (let index = 0; index < hours.count; index++) {
     const u = east.timeline.get(hours.first + index);
     const v = north.timeline.get(hours.first + index);
-    if (!u || !v || u.from.endMs !== v.from.endMs || u.to.endMs !== v.to.endMs) continue;
-    let [speed, eastward, northward, weights] = [0, 0, 0, 0];
+    if (!u || !v || !isSameTime(u.from, v.from) || !isSameTime(u.to, v.to)) continue;
+    let speed = 0;
+    let eastward = 0;
+    let northward = 0;
+    let weights = 0;
     for (const cell of cells) {
-      const value = speedAt(u, v, cell.slot);
+      const uFrom = valueAtStep(east.history, cell.slot, u.from);
+      const uTo = valueAtStep(east.history, cell.slot, u.to);
+      const vFrom = valueAtStep(north.history, cell.slot, v.from);
+      const vTo = valueAtStep(north.history, cell.slot, v.to);
+      // Speeds are mixed, not vectors, or a gale that swings round between steps would read as a calm.
+      const value =
+        Math.sqrt(uFrom * uFrom + vFrom * vFrom) * u.fromWeight +
+        Math.sqrt(uTo * uTo + vTo * vTo) * u.toWeight;
       if (Number.isNaN(value)) continue;
       const weight = weightOf(cell);
       speed += value * weight;
-      eastward += amountAt(u, cell.slot) * weight;
-      northward += amountAt(v, cell.slot) * weight;
+      eastward += (uFrom * u.fromWeight + uTo * u.toWeight) * weight;
+      northward += (vFrom * v.fromWeight + vTo * v.toWeight) * weight;
       weights += weight;
     }
     speedKmh[index] = (speed / weights) * KMH_PER_METRE_A_SECOND;

@@ -20,9 +20,12 @@ export type Slice = SliceHeader & PackedValues;
 const MISSING = 0xffff;
 
 /** NaN where the model has no value. */
+export function valueOfLevel(level: number | undefined, base: number, scale: number): number {
+  return level === undefined || level === MISSING ? Number.NaN : base + scale * level;
+}
+
 export function valueAt({ base, scale, levels }: PackedValues, slot: number): number {
-  const level = levels[slot] ?? MISSING;
-  return level === MISSING ? Number.NaN : base + scale * level;
+  return valueOfLevel(levels[slot], base, scale);
 }
 
 export function packValues(values: Float64Array): PackedValues {

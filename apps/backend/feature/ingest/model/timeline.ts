@@ -5,11 +5,14 @@ import { type Slice, valueAt } from "./slice";
 /** Steps further apart than this are not joined, and a longer mean or sum says nothing of an hour. */
 export const LONGEST_STEP_MS = 6 * HOUR_MS;
 
-/** An hour's value is `from × fromWeight + to × toWeight`. */
-export type Mix = { from: Slice; to: Slice; fromWeight: number; toWeight: number };
+/** An hour's value is that of step `from` × `fromWeight`, plus that of step `to` × `toWeight`. */
+export type Mix = { from: number; to: number; fromWeight: number; toWeight: number };
 
 /** By hours since 1970. */
 export type Timeline = Map<number, Mix>;
+
+/** With its place among the slices of its track. */
+type Step = Slice & { step: number };
 
 type Span = { startMs: number; endMs: number; mix: Mix };
 
@@ -26,38 +29,48 @@ function hoursLong({ startMs, endMs }: Slice | Span): number {
   return (endMs - startMs) / HOUR_MS;
 }
 
-function instantTimeline(slices: Slice[]): Timeline {
+function instantTimeline(slices: Step[]): Timeline {
   const timeline: Timeline = new Map();
   slices.forEach((from, index) => {
     const to = slices[index + 1];
     if (to && to.endMs - from.endMs <= LONGEST_STEP_MS) {
       for (const hour of hoursFrom(from.endMs, to.endMs)) {
         const toWeight = (hour * HOUR_MS - from.endMs) / (to.endMs - from.endMs);
-        timeline.set(hour, { from, to, fromWeight: 1 - toWeight, toWeight });
+        timeline.set(hour, { from: from.step, to: to.step, fromWeight: 1 - toWeight, toWeight });
       }
     }
     // A step's own hour does not depend on its neighbour having a value.
-    timeline.set(from.endMs / HOUR_MS, { from, to: from, fromWeight: 1, toWeight: 0 });
+    timeline.set(from.endMs / HOUR_MS, {
+      from: from.step,
+      to: from.step,
+      fromWeight: 1,
+      toWeight: 0,
+    });
   });
   return timeline;
 }
 
 /** Each slice's own span, less that of the slice before it if both count from the same moment. */
-function spansOf(slices: Slice[], amountPerValue: (slice: Slice) => number): Span[] {
-  const lastSince = new Map<number, Slice>();
+function spansOf(slices: Step[], amountPerValue: (slice: Slice) => number): Span[] {
+  const lastSince = new Map<number, Step>();
   return slices.map((to) => {
     const from = lastSince.get(to.startMs);
     lastSince.set(to.startMs, to);
     const startMs = from?.endMs ?? to.startMs;
     const hours = (to.endMs - startMs) / HOUR_MS;
     const fromWeight = from ? -amountPerValue(from) / hours : 0;
-    const mix = { from: from ?? to, to, fromWeight, toWeight: amountPerValue(to) / hours };
+    const mix = {
+      from: (from ?? to).step,
+      to: to.step,
+      fromWeight,
+      toWeight: amountPerValue(to) / hours,
+    };
     return { startMs, endMs: to.endMs, mix };
   });
 }
 
 /** Gives each hour the hourly rate of the shortest span that holds it. */
-function spanTimeline(slices: Slice[], amountPerValue: (slice: Slice) => number): Timeline {
+function spanTimeline(slices: Step[], amountPerValue: (slice: Slice) => number): Timeline {
   const wholeHours = slices.filter((slice) => slice.endMs % HOUR_MS === 0 && hoursLong(slice) >= 1);
   const longestFirst = spansOf(wholeHours, amountPerValue)
     .filter((span) => hoursLong(span) > 0 && span.endMs - span.startMs <= LONGEST_STEP_MS)
@@ -86,7 +99,7 @@ function neverFalls(slices: Slice[]): boolean {
  * Re-encoded files label running totals as if each covered one step. Values that never fall, at any
  * node, are totals since the run began; others are read as the rain since the step before.
  */
-function dated(sums: Slice[]): Slice[] {
+function dated(sums: Step[]): Step[] {
   const isRunningTotal = sums.length > 2 && neverFalls(sums);
   return sums.map((sum, index) => {
     if (isRunningTotal) return { ...sum, startMs: sum.runAtMs };
@@ -96,7 +109,8 @@ function dated(sums: Slice[]): Slice[] {
 }
 
 /** For the slices of one quantity, run and grid, in order of their ends. */
-export function timelineOf(slices: Slice[]): Timeline {
+export function timelineOf(track: Slice[]): Timeline {
+  const slices = track.map((slice, step) => ({ ...slice, step }));
   switch (slices[0]?.quantity) {
     case "rainMean":
     case "cloudMean":

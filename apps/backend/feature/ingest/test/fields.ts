@@ -3,7 +3,7 @@ import { HOUR_MS } from "@packages/domain/time/durations";
 import { loadCoastline } from "../../../infra/coast/loadCoastline";
 import { writeGrib } from "../../../infra/grib/test/writeGrib";
 import { extractSlices } from "../load/extractSlices";
-import { assembleRuns } from "../model/modelRuns";
+import { assembleRuns, buildTracks } from "../model/modelRuns";
 import { modelSeries } from "../model/modelSeries";
 import { createSameWater } from "../model/sameWater";
 
@@ -73,7 +73,11 @@ export function queryAt(point, { from = 0, hourCount = 13, nowMs = RUN } = {}) {
 }
 
 export function seriesOf(slices, point = OCEAN_BEACH, options = {}) {
-  return modelSeries(assembleRuns(slices), queryAt(point, options), createSameWater(coastline));
+  return modelSeries(
+    assembleRuns([...buildTracks(slices)]),
+    queryAt(point, options),
+    createSameWater(coastline),
+  );
 }
 
 export const column = ({ hours }, reading) => hours.map((hour) => hour[reading]);
