@@ -1,11 +1,18 @@
-import { HOUR_MS, MINUTE_MS } from "../time/durations";
+import { HOUR_MS, MINUTE_MS, startOfHour } from "../time/durations";
 import { type BeachAccess, beachAccess } from "../verdict/rules/beach";
 import { usableHoursOn } from "./dayPicks";
-import type { Outlook } from "./outlook";
+import type { GradedHour, Outlook } from "./outlook";
 import { seaLevelAt } from "./seaLevel";
 import type { Span } from "./timeline";
 
 export type AccessSpan = Span & { access: BeachAccess };
+
+/** The sand as an hour begins, or as it is now if the tide has narrowed it since. */
+export function accessIn({ site, timeline, nowMs }: Outlook, hour: GradedHour): BeachAccess | null {
+  const graded = beachAccess(hour.conditions.readings.seaLevelM, site.maxTideM);
+  if (graded !== "exposed" || startOfHour(nowMs) !== hour.ms) return graded;
+  return beachAccess(seaLevelAt(timeline, nowMs), site.maxTideM) ?? graded;
+}
 
 /** How much sand the tide leaves, to the minute, over the beach hours left of a day. */
 export function accessSpans(outlook: Outlook, day: number): AccessSpan[] {
@@ -16,7 +23,7 @@ export function accessSpans(outlook: Outlook, day: number): AccessSpan[] {
       const access = beachAccess(seaLevelAt(timeline, ms), site.maxTideM);
       const last = spans.at(-1);
       if (last?.access === access && last.endMs === ms) last.endMs += MINUTE_MS;
-      else if (access) spans.push({ access, startMs: ms, endMs: ms + MINUTE_MS });
+      else if (access) spans.push({ access, startMs: ms, endMs: ms + MINUTE_MS, startOfHour });
     }
   }
   return spans.filter(({ endMs }) => endMs > nowMs);

@@ -30,14 +30,14 @@ const anyHour = fc.record({
     tideMovement: orMissing(hundredths(0, 1)),
     moonPhase: hundredths(0, 1),
   }),
-  setting: fc.record({ facingDeg: direction, maxTideM: hundredths(0, 3) }),
+  siting: fc.record({ facingDeg: direction, maxTideM: hundredths(0, 3) }),
 });
 
 const forAnyHour = (check, ...more) => fc.assert(fc.property(anyHour, ...more, check));
 
 it("gives a whole score from 0 to 100 that agrees with its grade, or neither", () => {
-  forAnyHour(({ activity, hour, setting }) => {
-    const { value, verdict } = rateHour(activity, hour, setting);
+  forAnyHour(({ activity, hour, siting }) => {
+    const { value, verdict } = rateHour(activity, hour, siting);
     if (value === null) return verdict === "unknown";
     const grade = value >= 70 ? "good" : value >= 40 ? "marginal" : "poor";
     return (
@@ -52,18 +52,18 @@ it("gives a whole score from 0 to 100 that agrees with its grade, or neither", (
 
 it("never grades an hour with a hazard above poor", () => {
   const HAZARDS = { surf: [50, 4], beach: [41, 3], dive: [41, 2], fish: [41, 3] };
-  forAnyHour(({ activity, hour, setting }) => {
+  forAnyHour(({ activity, hour, siting }) => {
     const { windSpeedKmh, waveHeightM, weatherCode } = hour.readings;
     const [wind, waves] = HAZARDS[activity];
     const isHazard =
       windSpeedKmh >= wind || waveHeightM >= waves || weatherCode >= 95 || hour.thunderHourBefore;
-    const { unsafe, verdict } = rateHour(activity, hour, setting);
+    const { unsafe, verdict } = rateHour(activity, hour, siting);
     return unsafe === isHazard && (!unsafe || verdict === "poor");
   });
 });
 
 it("is unchanged when every direction turns together", () => {
-  forAnyHour(({ activity, hour, setting }, turn) => {
+  forAnyHour(({ activity, hour, siting }, turn) => {
     const turned = (degrees) => (degrees === null ? null : (degrees + turn) % 360);
     const { swellDirDeg, windDirDeg } = hour.readings;
     const turnedHour = {
@@ -75,25 +75,25 @@ it("is unchanged when every direction turns together", () => {
       },
     };
     expect(
-      rateHour(activity, turnedHour, { ...setting, facingDeg: turned(setting.facingDeg) }),
-    ).toEqual(rateHour(activity, hour, setting));
+      rateHour(activity, turnedHour, { ...siting, facingDeg: turned(siting.facingDeg) }),
+    ).toEqual(rateHour(activity, hour, siting));
   }, direction);
 });
 
 it("never becomes good by losing a reading", () => {
-  forAnyHour(({ activity, hour, setting }) => {
-    if (rateHour(activity, hour, setting).verdict === "good") return true;
+  forAnyHour(({ activity, hour, siting }) => {
+    if (rateHour(activity, hour, siting).verdict === "good") return true;
     return Object.keys(hour.readings).every((name) => {
       const without = { ...hour, readings: { ...hour.readings, [name]: null } };
-      return rateHour(activity, without, setting).verdict !== "good";
+      return rateHour(activity, without, siting).verdict !== "good";
     });
   });
 });
 
 it("has reasons that account for the grade", () => {
-  forAnyHour(({ activity, hour, setting }) => {
-    const { value, verdict, unsafe } = rateHour(activity, hour, setting);
-    const reasons = reasonsFor(activity, hour, setting);
+  forAnyHour(({ activity, hour, siting }) => {
+    const { value, verdict, unsafe } = rateHour(activity, hour, siting);
+    const reasons = reasonsFor(activity, hour, siting);
     const first = reasons[0].standing;
     expect(first === "unsafe").toBe(unsafe);
     expect(first === "missing").toBe(verdict === "unknown");

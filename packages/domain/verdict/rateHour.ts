@@ -1,6 +1,6 @@
 import type { Activity } from "../activity/activity";
 import { GOOD_FROM, gradeOf, MARGINAL_FROM, type Rating, UNRATED } from "./grade";
-import type { Conditions, Limit, Requirement, Setting } from "./requirement";
+import type { Conditions, Limit, Requirement, Siting } from "./requirement";
 import { BEACH_REQUIREMENTS } from "./rules/beach";
 import { DIVE_REQUIREMENTS } from "./rules/dive";
 import { FISH_REQUIREMENTS } from "./rules/fish";
@@ -20,16 +20,16 @@ const CAPS: Record<Limit["kind"], number> = {
   unchecked: GOOD_FROM - 1,
 };
 
-export function rateHour(activity: Activity, hour: Conditions, setting: Setting): Rating {
+export function rateHour(activity: Activity, hour: Conditions, siting: Siting): Rating {
   let score = 100;
   let cap = 100;
   let unsafe = false;
   let lacksReading = false;
   for (const requirement of REQUIREMENTS[activity]) {
-    const lost = requirement.pointsLost(hour, setting);
+    const lost = requirement.pointsLost(hour, siting);
     if (lost === null) lacksReading = true;
     else score -= lost;
-    const limit = requirement.limit(hour, setting);
+    const limit = requirement.limit(hour, siting);
     if (limit === null) continue;
     cap = Math.min(cap, CAPS[limit.kind]);
     unsafe ||= limit.kind === "unsafe";

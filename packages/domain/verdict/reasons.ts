@@ -1,7 +1,7 @@
 import type { Activity } from "../activity/activity";
 import { GOOD_FROM } from "./grade";
 import { REQUIREMENTS, rateHour } from "./rateHour";
-import type { Cause, Conditions, Factor, Limit, Need, Requirement, Setting } from "./requirement";
+import type { Cause, Conditions, Factor, Limit, Need, Requirement, Siting } from "./requirement";
 
 /** missing: the formula lacks this reading. weak: it costs points. met: it costs none. */
 export type Standing = Limit["kind"] | "missing" | "weak" | "met";
@@ -35,25 +35,25 @@ const WORST_FIRST_WHEN_POOR: Standing[] = [
   "met",
 ];
 
-function reasonFor(requirement: Requirement, hour: Conditions, setting: Setting): Reason {
+function reasonFor(requirement: Requirement, hour: Conditions, siting: Siting): Reason {
   const { factor, need } = requirement;
-  const lost = requirement.pointsLost(hour, setting);
-  const limit = requirement.limit(hour, setting);
+  const lost = requirement.pointsLost(hour, siting);
+  const limit = requirement.limit(hour, siting);
   const pointsLost = lost ?? 0;
   if (lost === null && limit?.kind !== "unsafe") {
     return { factor, need, pointsLost, standing: "missing", cause: "noReading" };
   }
   if (limit) return { factor, need, pointsLost, standing: limit.kind, cause: limit.cause };
   const standing = Math.round(pointsLost) > 0 ? "weak" : "met";
-  return { factor, need, pointsLost, standing, cause: requirement.shortfall(hour, setting) };
+  return { factor, need, pointsLost, standing, cause: requirement.shortfall(hour, siting) };
 }
 
 /** Every factor of the activity, worst first. */
-export function reasonsFor(activity: Activity, hour: Conditions, setting: Setting): Reason[] {
-  const isPoor = rateHour(activity, hour, setting).verdict === "poor";
+export function reasonsFor(activity: Activity, hour: Conditions, siting: Siting): Reason[] {
+  const isPoor = rateHour(activity, hour, siting).verdict === "poor";
   const order = isPoor ? WORST_FIRST_WHEN_POOR : WORST_FIRST;
   return REQUIREMENTS[activity]
-    .map((requirement) => reasonFor(requirement, hour, setting))
+    .map((requirement) => reasonFor(requirement, hour, siting))
     .sort(
       (a, b) =>
         order.indexOf(a.standing) - order.indexOf(b.standing) || b.pointsLost - a.pointsLost,

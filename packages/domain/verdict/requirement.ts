@@ -14,7 +14,7 @@ export type Conditions = {
   moonPhase: number;
 };
 
-export type Setting = Pick<Site, "facingDeg" | "maxTideM">;
+export type Siting = Pick<Site, "facingDeg" | "maxTideM">;
 
 export type Factor =
   | "waves"
@@ -78,10 +78,10 @@ export type Requirement = {
   factor: Factor;
   need: Need;
   /** Null when the formula needs a reading that is missing. */
-  pointsLost(hour: Conditions, setting: Setting): number | null;
-  limit(hour: Conditions, setting: Setting): Limit | null;
+  pointsLost(hour: Conditions, siting: Siting): number | null;
+  limit(hour: Conditions, siting: Siting): Limit | null;
   /** Why points are lost when no limit applies. */
-  shortfall(hour: Conditions, setting: Setting): Cause;
+  shortfall(hour: Conditions, siting: Siting): Cause;
 };
 
 /** 0 at `zeroAt`, 1 at `oneAt`, straight between them and level beyond. */

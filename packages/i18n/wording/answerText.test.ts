@@ -208,6 +208,21 @@ describe("what is not known, or does not last", () => {
     expect(answerFor([surfIn(3)]).hour.verdict).toBe("good");
   });
 
+  it("says why an inland pin never gets better", () => {
+    const forecast = sampleForecast(({ day }) => ({ seaLevelM: null, windSpeedKmh: day ? 6 : 50 }));
+    forecast.sources.tide = null;
+    expect(adviceOf(outlookFor(sampleSite("fish"), forecast, TUESDAY_MORNING, 3))).toBe(
+      "Unsafe: strong wind. No tide data for this point, move pin offshore",
+    );
+  });
+
+  it("calls a beach narrow from the minute that it is", () => {
+    const rising = ({ hour }) => ({ seaLevelM: sampleTide(hour, 5.3) });
+    const figureAt = (time) =>
+      answerText(answerFor([outlook("beach", rising, { time })]), IMPERIAL).figure;
+    expect([figureAt("08:01"), figureAt("08:20")]).toEqual(["Sand exposed", "Narrow beach"]);
+  });
+
   it("does not grade the dark minutes before dawn as now", () => {
     const forecast = sampleForecast();
     forecast.daylight[2].dawn = "2025-06-10T12:28:00.000Z";

@@ -4,7 +4,7 @@ import type { Units } from "@packages/domain/units/units";
 
 import { translator } from "../translator";
 import { gradeText, type Headline, headlineText, siteText } from "./headlineText";
-import { lackedText, reasonTexts, vantageOf } from "./reasonText";
+import { isInland, lackedText, reasonTexts, vantageOf } from "./reasonText";
 import { clockText, dayAndTimeText, momentText, spanText } from "./times";
 import { capitalised, say } from "./words";
 
@@ -89,6 +89,8 @@ function returnPhrases(answer: Answer): Phrase[] {
   const { nextGood, nextMarginal, searched } = answer;
   const next = nextGood ?? nextMarginal;
   if (!next) {
+    const lacked = answer.reasons.filter(({ standing }) => standing === "missing");
+    if (lacked.length > 0 && isInland(lacked, answer.outlook)) return [{ text: say("noTide") }];
     const text =
       searched.days > 1
         ? say("next.never", { count: searched.days })

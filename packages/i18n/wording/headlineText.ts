@@ -1,9 +1,9 @@
+import { accessIn } from "@packages/domain/outlook/accessSpans";
 import type { GradedHour, Outlook } from "@packages/domain/outlook/outlook";
 import { tideTrendAt } from "@packages/domain/outlook/seaLevel";
 import type { Site } from "@packages/domain/spot/site";
 import type { Units } from "@packages/domain/units/units";
 import type { Verdict } from "@packages/domain/verdict/grade";
-import { beachAccess } from "@packages/domain/verdict/rules/beach";
 import { visibilityOf } from "@packages/domain/verdict/rules/dive";
 
 import { translator } from "../translator";
@@ -57,9 +57,7 @@ export function headlineText(outlook: Outlook, hour: GradedHour, units: Units): 
     case "beach": {
       const air = ifKnown(readings.airTempC, (celsius) => tempText(celsius, units));
       return {
-        figure: ifKnown(beachAccess(readings.seaLevelM, site.maxTideM), (access) =>
-          say(`access.${access}`),
-        ),
+        figure: ifKnown(accessIn(outlook, hour), (access) => say(`access.${access}`)),
         details: dotted([ifKnown(readings.weatherCode, skyText), air, wind]),
       };
     }

@@ -17,7 +17,7 @@ export function lackedText({ factor }: Reason, { conditions }: GradedHour): stri
 }
 
 /** Whether the tide is missing because the point has none, rather than for this hour alone. */
-function isInland(reasons: readonly Reason[], { timeline }: Outlook): boolean {
+export function isInland(reasons: readonly Reason[], { timeline }: Outlook): boolean {
   const lacksTide = reasons.some(({ factor }) => factor === "tide" || factor === "tideFlow");
   const hasNoTides = timeline.tides.length === 0 && timeline.sources.tide === null;
   return hasNoTides && (lacksTide || timeline.sources.weather.kind !== "preparing");

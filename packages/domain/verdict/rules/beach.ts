@@ -20,8 +20,8 @@ const dryWeather: Requirement = {
     if (weatherCode === null) return null;
     return isRain(weatherCode) ? 25 : 0;
   },
-  limit(hour, setting) {
-    const hazard = noThunder.limit(hour, setting);
+  limit(hour, siting) {
+    const hazard = noThunder.limit(hour, siting);
     const { weatherCode } = hour.readings;
     if (hazard?.kind === "unsafe" || !isRain(weatherCode)) return hazard;
     return isLightRain(weatherCode)

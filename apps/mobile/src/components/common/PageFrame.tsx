@@ -59,7 +59,7 @@ export function PageFrame({
     >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         {header && <View className={COLUMN}>{header}</View>}
-        {pinned.length > 0 && <View className={`${COLUMN} gap-2 px-4 pt-2`}>{pinned}</View>}
+        {pinned.length > 0 && <View className={`${COLUMN} gap-2 px-4 pb-1 pt-2`}>{pinned}</View>}
         {unsaved && (
           <View className={`${COLUMN} px-4 py-2`}>
             <Notice
