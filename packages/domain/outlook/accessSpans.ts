@@ -23,7 +23,7 @@ export function accessSpans(outlook: Outlook, day: number): AccessSpan[] {
       const access = beachAccess(seaLevelAt(timeline, ms), site.maxTideM);
       const last = spans.at(-1);
       if (last?.access === access && last.endMs === ms) last.endMs += MINUTE_MS;
-      else if (access) spans.push({ access, startMs: ms, endMs: ms + MINUTE_MS, startOfHour });
+      else if (access) spans.push({ access, startMs: ms, endMs: ms + MINUTE_MS });
     }
   }
   return spans.filter(({ endMs }) => endMs > nowMs);
