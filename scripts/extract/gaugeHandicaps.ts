@@ -3,7 +3,7 @@ import type { Land } from "@apps/backend/infra/coast/land";
 import { isOpenWater } from "@apps/backend/infra/coast/openness";
 import { indexPoints } from "@apps/backend/infra/coast/pointIndex";
 import type { Gauge, GaugeList } from "@apps/backend/infra/tide/gauge";
-import { wrapDegrees } from "@packages/domain/geo/angles";
+import { turnBetween } from "@packages/domain/geo/angles";
 import { distanceKm, type Position } from "@packages/domain/geo/position";
 
 import type { ShorePoint } from "./shorePoints";
@@ -76,7 +76,7 @@ export function openShoreHandicapsKm(
 
 function mufflingKm(gauge: SitedGauge, neighbour: SitedGauge): number {
   const km = distanceKm(gauge, neighbour);
-  const lateDeg = wrapDegrees(gauge.phaseDeg - neighbour.phaseDeg + 180) - 180;
+  const lateDeg = turnBetween(neighbour.phaseDeg, gauge.phaseDeg);
   const late = share((lateDeg / M2_DEGREES_PER_MINUTE - km * MINUTES_PER_KM) / FULLY_LATE_MINUTES);
   const damped = share((1 - gauge.rangeM / neighbour.rangeM - NATURAL_SHARE) / FULLY_DAMPED_SHARE);
   // The farther the neighbour, the more of the difference may be the coast's own.

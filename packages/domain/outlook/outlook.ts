@@ -1,5 +1,6 @@
 import type { Activity } from "../activity/activity";
 import type { Forecast } from "../forecast/forecast";
+import { groupBy } from "../list/groupBy";
 import type { Site } from "../spot/site";
 import { isScored, type Rating } from "../verdict/grade";
 import { rateHour } from "../verdict/rateHour";
@@ -90,11 +91,5 @@ export function isMostlyUnknown(hours: readonly GradedHour[]): boolean {
 
 /** The hours in order, split where the local day changes. */
 export function byLocalDay(hours: readonly GradedHour[]): Map<number, GradedHour[]> {
-  const days = new Map<number, GradedHour[]>();
-  for (const hour of hours) {
-    const day = days.get(hour.conditions.day);
-    if (day) day.push(hour);
-    else days.set(hour.conditions.day, [hour]);
-  }
-  return days;
+  return groupBy(hours, ({ conditions }) => conditions.day);
 }

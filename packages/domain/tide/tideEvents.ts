@@ -1,5 +1,6 @@
 import type { ForecastHour, TideEvent } from "../forecast/forecast";
 import { HOUR_MS, isoTime, MINUTE_MS } from "../time/durations";
+import { roundTo } from "../units/units";
 import { findTideTurns } from "./tideTurns";
 
 type TideHour = Pick<ForecastHour, "spotId" | "time" | "seaLevelM">;
@@ -18,7 +19,7 @@ export function tideEventsOf({ spotId, startMs, levelsM }: Run): TideEvent[] {
     time: isoTime(startMs + Math.round(hour * 60) * MINUTE_MS),
     type,
     // Adding zero turns -0 into 0.
-    heightM: Math.round(heightM * 100) / 100 + 0,
+    heightM: roundTo(heightM, 2),
   }));
 }
 

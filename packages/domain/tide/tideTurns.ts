@@ -1,7 +1,7 @@
 import type { TideEvent } from "../forecast/forecast";
 
 /** A high or low water; `hour` counts from the first level, with a fraction. */
-export type TideTurn = { type: TideEvent["type"]; hour: number; heightM: number };
+export type SeriesTurn = { type: TideEvent["type"]; hour: number; heightM: number };
 
 /** The first and last hours that share the highest or lowest level so far. */
 type Peak = { levelM: number; first: number; last: number };
@@ -10,9 +10,9 @@ type Peak = { levelM: number; first: number; last: number };
 const WIGGLE_M = 0.0305;
 
 /** From hourly levels. A turn counts once the water has come to it and left it by over a wiggle. */
-export function findTideTurns(levelsM: readonly number[]): TideTurn[] {
-  const turns: TideTurn[] = [];
-  let heading: TideTurn["type"] | null = null;
+export function findTideTurns(levelsM: readonly number[]): SeriesTurn[] {
+  const turns: SeriesTurn[] = [];
+  let heading: SeriesTurn["type"] | null = null;
   let top: Peak = { levelM: Number.NEGATIVE_INFINITY, first: 0, last: 0 };
   let bottom: Peak = { levelM: Number.POSITIVE_INFINITY, first: 0, last: 0 };
 
@@ -35,7 +35,7 @@ export function findTideTurns(levelsM: readonly number[]): TideTurn[] {
   return turns;
 }
 
-function turnAt(type: TideTurn["type"], peak: Peak, levelsM: readonly number[]): TideTurn {
+function turnAt(type: SeriesTurn["type"], peak: Peak, levelsM: readonly number[]): SeriesTurn {
   const { levelM, first, last } = peak;
   // Water that stands for hours has no single peak to fit, so its middle is the turn.
   if (last - first > 1) return { type, hour: (first + last) / 2, heightM: levelM };

@@ -12,6 +12,8 @@ export const METRIC_UNITS: Units = { height: "m", temp: "C", wind: "kmh" };
 
 const METRES_PER_FOOT = 0.3048;
 const KMH_PER_KNOT = 1.852;
+export const KMH_PER_METRE_A_SECOND = 3.6;
+export const KG_PER_POUND = 0.45359237;
 
 export function heightIn(unit: Units["height"], metres: number): number {
   return unit === "ft" ? metres / METRES_PER_FOOT : metres;

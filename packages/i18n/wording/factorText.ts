@@ -92,6 +92,15 @@ function rangeNeedText(
   return capitalised(parts.join("; "));
 }
 
+/** The height at which a beach is covered, if it has one. */
+export function tideLimitText({ id, maxTideM }: Site, units: Units): string | null {
+  return ifKnown(maxTideM, (metres) =>
+    say(id === HOME_COAST_ID ? "need.tideEstimate" : "need.tide", {
+      limit: heightText(metres, units),
+    }),
+  );
+}
+
 function needText(reason: Reason, site: Site, units: Units): string {
   switch (reason.factor) {
     case "waves":
@@ -107,10 +116,7 @@ function needText(reason: Reason, site: Site, units: Units): string {
     case "weather":
       return say(site.activity === "beach" ? "need.dry" : "need.noThunder");
     case "tide":
-      if (site.maxTideM === null) return say("need.tideUnknown");
-      return say(site.id === HOME_COAST_ID ? "need.tideEstimate" : "need.tide", {
-        limit: heightText(site.maxTideM, units),
-      });
+      return tideLimitText(site, units) ?? say("need.tideUnknown");
     default:
       return say(`need.${reason.factor}`);
   }

@@ -1,3 +1,4 @@
+import { groupBy } from "@packages/domain/list/groupBy";
 import { type GradedHour, type Outlook, reasonsAt } from "@packages/domain/outlook/outlook";
 import type { Reason } from "@packages/domain/verdict/reasons";
 
@@ -53,12 +54,10 @@ export function reasonTexts(
   hour: GradedHour,
   reasons: readonly Reason[] = reasonsAt(outlook.site, hour),
 ): string[] {
-  const groups = new Map<string, Reason[]>();
-  for (const reason of reasons) {
-    if (reason.standing === "met") continue;
-    const isShared = ["unsafe", "missing", "unchecked"].includes(reason.standing);
-    const key = isShared ? reason.standing : reason.factor;
-    groups.set(key, [...(groups.get(key) ?? []), reason]);
-  }
+  const groups = groupBy(
+    reasons.filter(({ standing }) => standing !== "met"),
+    ({ standing, factor }) =>
+      ["unsafe", "missing", "unchecked"].includes(standing) ? standing : factor,
+  );
   return [...groups.values()].map((group) => groupText(group, outlook, hour));
 }

@@ -8,6 +8,7 @@ import { ALERT_DAYS, type OutlookSource } from "@packages/domain/alert/findings"
 import type { PushMessage } from "@packages/domain/alert/pushMessage";
 import type { Forecast } from "@packages/domain/forecast/forecast";
 import type { Position } from "@packages/domain/geo/position";
+import { groupBy } from "@packages/domain/list/groupBy";
 import { gradeSite } from "@packages/domain/outlook/outlook";
 import { buildTimeline, type Timeline } from "@packages/domain/outlook/timeline";
 import { HOUR_MS, MINUTE_MS } from "@packages/domain/time/durations";
@@ -53,19 +54,6 @@ const TIMELINES_KEPT = 2000;
 /** A timeline is for one local day, and every zone's midnight falls on a quarter hour. */
 const TIMELINE_LIFE_MS = 15 * MINUTE_MS;
 
-/** The spots that qualify together share one push per kind. */
-function pushesFor(sends: readonly WantedSend[]): { deviceId: number; message: PushMessage }[] {
-  const groups = new Map<string, [WantedSend, ...WantedSend[]]>();
-  for (const send of sends) {
-    const key = `${send.deviceId} ${send.kind}`;
-    groups.set(key, [...(groups.get(key) ?? []), send]);
-  }
-  return [...groups.values()].map(([{ deviceId, finding, units }, ...others]) => ({
-    deviceId,
-    message: wordPush([finding, ...others.map((other) => other.finding)], units),
-  }));
-}
-
 export function createAlertJob({ database, forecastAt, now, log }: AlertJobDeps): AlertJob {
   const oneAtATime = pLimit(1);
   const timelines = new LRUCache<string, Timeline>({ max: TIMELINES_KEPT });
@@ -83,18 +71,38 @@ export function createAlertJob({ database, forecastAt, now, log }: AlertJobDeps)
     };
   }
 
+  /** One device's trouble must not roll back the batch, which would then block the queue. */
+  function unlessItFails<Result>(deviceId: number, work: () => Result): Result | null {
+    try {
+      return work();
+    } catch (error) {
+      log.warn(`Alerts skipped device ${deviceId}: ${describeError(error)}`);
+      return null;
+    }
+  }
+
+  /** The spots that qualify together share one push per kind. */
+  function pushesFor(sends: readonly WantedSend[]): { deviceId: number; message: PushMessage }[] {
+    const groups = groupBy(sends, ({ deviceId, kind }) => `${deviceId} ${kind}`);
+    return [...groups.values()].flatMap(([{ deviceId, finding, units }, ...others]) => {
+      const message = unlessItFails(deviceId, () =>
+        wordPush([finding, ...others.map((other) => other.finding)], units),
+      );
+      return message ? { deviceId, message } : [];
+    });
+  }
+
   /** One transaction, so a server that dies in it leaves the whole batch due and nothing sent. */
   function runBatch(queue: Queue): Promise<Tally> {
     return database.transaction(async (transaction) => {
       const nowMs = now();
       const checks: DeviceCheck[] = [];
       for (const device of await takeDueDevices(transaction, queue, nowMs)) {
-        try {
-          checks.push(checkDevice(device, queue, outlooksAt(nowMs), nowMs));
-        } catch (error) {
-          log.warn(`Alerts skipped device ${device.deviceId}: ${describeError(error)}`);
-          checks.push({ deviceId: device.deviceId, wanted: [], nextAtMs: nowMs + HOUR_MS });
-        }
+        const { deviceId } = device;
+        const check = unlessItFails(deviceId, () =>
+          checkDevice(device, queue, outlooksAt(nowMs), nowMs),
+        );
+        checks.push(check ?? { deviceId, wanted: [], nextAtMs: nowMs + HOUR_MS });
         await yieldToRequests();
       }
       const wanted = checks.flatMap((check) => check.wanted);

@@ -1,6 +1,7 @@
 import type { Coast } from "@packages/domain/forecast/forecast";
 import { distanceKm, type Position } from "@packages/domain/geo/position";
 import { regionNear } from "@packages/domain/region/region";
+import { roundTo } from "@packages/domain/units/units";
 
 import type { Coastline } from "../../infra/coast/coastline";
 import { tideStationFor } from "../../infra/tide/tideStations";
@@ -23,7 +24,7 @@ export function findCoast(coastline: Coastline, point: Position): Coast | null {
   return {
     ...shore,
     regionId: region.id,
-    distanceKm: Math.round(distanceKm(point, shore) * 10) / 10,
+    distanceKm: roundTo(distanceKm(point, shore), 1),
     meanHighWaterM: range?.meanHighWaterM ?? null,
     meanLowWaterM: range?.meanLowWaterM ?? null,
     tideAtPoint: tideRangeAt(coastline, point),

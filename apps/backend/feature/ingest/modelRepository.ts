@@ -7,7 +7,7 @@ import { modelFiles, modelSlices } from "@infra/drizzle/schema/forecast";
 import { REGIONS } from "@packages/domain/region/region";
 
 import type { Database } from "../../infra/database/database";
-import { batchesOf } from "./lists";
+import { batchesOf } from "./batchesOf";
 import type { StoredHeader } from "./load/prune";
 import { isQuantity, type Quantity } from "./model/quantities";
 import type { Slice } from "./model/slice";

@@ -2,7 +2,7 @@ import { sql } from "drizzle-orm";
 
 import { MINUTE_MS } from "@packages/domain/time/durations";
 
-import type { Settings, SourceLocation } from "../../config";
+import { isRealSource, type Settings, type SourceLocation } from "../../config";
 import type { Database } from "../../infra/database/database";
 import { connectFileServer, type Patience } from "../../infra/source/fileServer";
 import type { Now } from "../../lib/clock";
@@ -75,9 +75,8 @@ function buoyJob(
 /** A job for each real source that is set. */
 export function sourceJobs(dependencies: JobDependencies): SourceJob[] {
   const { forecastSource, buoySource } = dependencies.settings;
-  const isReal = forecastSource.kind === "path" || forecastSource.kind === "url";
   return [
-    ...(isReal ? [forecastJob(forecastSource, dependencies)] : []),
+    ...(isRealSource(forecastSource) ? [forecastJob(forecastSource, dependencies)] : []),
     ...(buoySource ? [buoyJob(buoySource, dependencies)] : []),
   ];
 }

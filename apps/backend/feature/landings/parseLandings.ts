@@ -1,12 +1,11 @@
 import type { CatchRecord } from "@packages/domain/forecast/forecast";
-import { roundTo } from "@packages/domain/units/units";
+import { KG_PER_POUND, roundTo } from "@packages/domain/units/units";
 
 import { describeError } from "../../lib/describeError";
 import { type DecimalMark, decimalMarkOf, readAmount } from "./landingAmounts";
 import { type DateOrder, dateOrderOf, readDate } from "./landingDates";
 import { readLandingsTable, type TableRow } from "./landingsTable";
 
-const KG_PER_LB = 0.45359237;
 const MAX_CELL_LENGTH = 100;
 const AMOUNT_COLUMNS = ["count", "kg", "lb"] as const;
 const NO_AMOUNT = /^([-–—]|n\/?a)?$/i;
@@ -48,7 +47,7 @@ function readRow(
   if (row.overflows) throw new Error("it has more cells than there are headings");
   const date = readDate(text("date"), dateOrder);
   const [count, kg, lb] = [amount("count"), amount("kg"), amount("lb")];
-  const quantityKg = kg ?? (lb === null ? null : roundTo(lb * KG_PER_LB, 3));
+  const quantityKg = kg ?? (lb === null ? null : roundTo(lb * KG_PER_POUND, 3));
   if (count === null && quantityKg === null) throw new Error("it has neither a count nor a weight");
   return { date, species: text("species"), quantityKg, count, port: text("port") };
 }

@@ -1,5 +1,6 @@
 import type { WeatherReadings } from "@packages/domain/forecast/forecast";
 import type { Position } from "@packages/domain/geo/position";
+import { KMH_PER_METRE_A_SECOND } from "@packages/domain/units/units";
 
 export type BuoyReadings = Omit<WeatherReadings, "weatherCode" | "airTempC">;
 
@@ -16,7 +17,6 @@ export type BuoyTable = {
 const NEEDED_COLUMNS = ["STN", "LAT", "LON", "YYYY", "MM", "DD", "hh", "mm"];
 const STATION = /^[\w-]{1,16}$/;
 const DECIMAL = /^[+-]?\d{1,4}(\.\d{1,8})?$/;
-const KMH_PER_METRE_A_SECOND = 3.6;
 
 function readRow(cell: (column: string) => string): BuoyReport | null {
   /** Null for "MM", and for the impossible values of a failed sensor. */

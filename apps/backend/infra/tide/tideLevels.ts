@@ -1,7 +1,8 @@
 import { createTidePredictor } from "@neaps/tide-predictor";
 
-import { findTideTurns, levelBetweenHours, type TideTurn } from "@packages/domain/tide/tideTurns";
+import { findTideTurns, levelBetweenHours, type SeriesTurn } from "@packages/domain/tide/tideTurns";
 import { HOUR_MS } from "@packages/domain/time/durations";
+import { roundTo } from "@packages/domain/units/units";
 
 import type { Gauge, Harmonics } from "./gauge";
 
@@ -27,11 +28,15 @@ export function predictLevels(
   );
   return (offsets ? applyOffsets(own, offsets) : own)
     .slice(MARGIN_HOURS, MARGIN_HOURS + hourCount)
-    .map((levelM) => Math.round(levelM * 1000) / 1000 + 0);
+    .map((levelM) => roundTo(levelM, 3));
 }
 
 /** A subordinate station's high or low water, from its reference station's. */
-export function offsetHeightM({ height }: Offsets, type: TideTurn["type"], levelM: number): number {
+export function offsetHeightM(
+  { height }: Offsets,
+  type: SeriesTurn["type"],
+  levelM: number,
+): number {
   return height.type === "fixed" ? levelM + height[type] : levelM * height[type];
 }
 
@@ -59,7 +64,7 @@ function sumHarmonics(harmonics: Harmonics, firstHourMs: number, hourCount: numb
  * too, but its search for the turns takes longer than a whole forecast may.
  */
 function applyOffsets(levelsM: readonly number[], offsets: Offsets): number[] {
-  const endAt = (hour: number): TideTurn => ({ type: "low", hour, heightM: levelsM[hour] ?? 0 });
+  const endAt = (hour: number): SeriesTurn => ({ type: "low", hour, heightM: levelsM[hour] ?? 0 });
   const turns = [endAt(0), ...findTideTurns(levelsM), endAt(levelsM.length - 1)].map((turn) => ({
     hour: turn.hour,
     heightM: turn.heightM,

@@ -1,6 +1,7 @@
 import type { TideOrigin } from "@packages/domain/forecast/forecast";
 import { distanceKm, type Position } from "@packages/domain/geo/position";
 import { unpackPositions } from "@packages/domain/region/outlinePacking";
+import { roundTo } from "@packages/domain/units/units";
 
 import type { Coastline, Waterfront } from "../coast/coastline";
 import { indexPoints, type PointIndex } from "../coast/pointIndex";
@@ -50,7 +51,7 @@ export function tideStationFor(waterfront: Waterfront, coastline: Coastline): Ti
   return {
     origin: {
       station: gauge.name,
-      distanceKm: Math.round(distanceKm(waterfront.pin, gauge) * 10) / 10,
+      distanceKm: roundTo(distanceKm(waterfront.pin, gauge), 1),
       datum: gauge.datum,
       credit: credits[gauge.credit] ?? "",
     },

@@ -4,7 +4,7 @@ import { buoyReports } from "@infra/drizzle/schema/forecast";
 
 import type { BuoyReport } from "../../../infra/buoy/readBuoyTable";
 import type { Database } from "../../../infra/database/database";
-import { batchesOf } from "../lists";
+import { batchesOf } from "../batchesOf";
 
 const ROWS_PER_STATEMENT = 100;
 

@@ -1,8 +1,8 @@
+import { groupBy } from "@packages/domain/list/groupBy";
 import { isoTime } from "@packages/domain/time/durations";
 
 import type { GribField } from "../../../infra/grib/gribField";
 import { readGribFields } from "../../../infra/grib/readGrib";
-import { groupBy } from "../lists";
 import { gridKey, keptGridOf } from "../model/keptGrid";
 import { type Meaning, meaningOf, QUANTITY_RANGES, type Quantity } from "../model/quantities";
 import { packValues, type Slice, valueAt } from "../model/slice";

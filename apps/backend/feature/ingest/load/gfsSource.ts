@@ -4,7 +4,7 @@ import { type ByteRange, type FileServer, NotPublished } from "../../../infra/so
 import { readGribIndex } from "../../../infra/source/gribIndex";
 import type { Now } from "../../../lib/clock";
 import { describeError } from "../../../lib/describeError";
-import { batchesOf } from "../lists";
+import { batchesOf } from "../batchesOf";
 import { type GfsProduct, wantedRanges } from "./gfsFields";
 import type { ListFiles, ModelFile } from "./modelFile";
 

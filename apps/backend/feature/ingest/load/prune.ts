@@ -1,10 +1,10 @@
+import { groupBy } from "@packages/domain/list/groupBy";
 import { HOUR_MS } from "@packages/domain/time/durations";
 
-import { groupBy } from "../lists";
+import { LONGEST_STEP_MS } from "../model/hourlyMixes";
 import { gridKey } from "../model/keptGrid";
 import { groupIntoTracks } from "../model/modelRuns";
 import type { SliceHeader } from "../model/slice";
-import { LONGEST_STEP_MS } from "../model/timeline";
 
 /** A higher id was stored later. */
 export type StoredHeader = SliceHeader & { id: number; fileKey: string };

@@ -9,7 +9,7 @@ export const LONGEST_STEP_MS = 6 * HOUR_MS;
 export type Mix = { from: number; to: number; fromWeight: number; toWeight: number };
 
 /** By hours since 1970. */
-export type Timeline = Map<number, Mix>;
+export type HourlyMixes = Map<number, Mix>;
 
 /** With its place among the slices of its track. */
 type Step = Slice & { step: number };
@@ -29,25 +29,25 @@ function hoursLong({ startMs, endMs }: Slice | Span): number {
   return (endMs - startMs) / HOUR_MS;
 }
 
-function instantTimeline(slices: Step[]): Timeline {
-  const timeline: Timeline = new Map();
+function instantMixes(slices: Step[]): HourlyMixes {
+  const mixes: HourlyMixes = new Map();
   slices.forEach((from, index) => {
     const to = slices[index + 1];
     if (to && to.endMs - from.endMs <= LONGEST_STEP_MS) {
       for (const hour of hoursFrom(from.endMs, to.endMs)) {
         const toWeight = (hour * HOUR_MS - from.endMs) / (to.endMs - from.endMs);
-        timeline.set(hour, { from: from.step, to: to.step, fromWeight: 1 - toWeight, toWeight });
+        mixes.set(hour, { from: from.step, to: to.step, fromWeight: 1 - toWeight, toWeight });
       }
     }
     // A step's own hour does not depend on its neighbour having a value.
-    timeline.set(from.endMs / HOUR_MS, {
+    mixes.set(from.endMs / HOUR_MS, {
       from: from.step,
       to: from.step,
       fromWeight: 1,
       toWeight: 0,
     });
   });
-  return timeline;
+  return mixes;
 }
 
 /** Each slice's own span, less that of the slice before it if both count from the same moment. */
@@ -70,18 +70,18 @@ function spansOf(slices: Step[], amountPerValue: (slice: Slice) => number): Span
 }
 
 /** Gives each hour the hourly rate of the shortest span that holds it. */
-function spanTimeline(slices: Step[], amountPerValue: (slice: Slice) => number): Timeline {
+function spanMixes(slices: Step[], amountPerValue: (slice: Slice) => number): HourlyMixes {
   const wholeHours = slices.filter((slice) => slice.endMs % HOUR_MS === 0 && hoursLong(slice) >= 1);
   const longestFirst = spansOf(wholeHours, amountPerValue)
     .filter((span) => hoursLong(span) > 0 && span.endMs - span.startMs <= LONGEST_STEP_MS)
     .sort((a, b) => hoursLong(b) - hoursLong(a));
-  const timeline: Timeline = new Map();
+  const mixes: HourlyMixes = new Map();
   // The hour of a last step has no span of its own, and takes the one that has just ended.
-  for (const { endMs, mix } of longestFirst) timeline.set(endMs / HOUR_MS, mix);
+  for (const { endMs, mix } of longestFirst) mixes.set(endMs / HOUR_MS, mix);
   for (const { startMs, endMs, mix } of longestFirst) {
-    for (const hour of hoursFrom(startMs, endMs)) timeline.set(hour, mix);
+    for (const hour of hoursFrom(startMs, endMs)) mixes.set(hour, mix);
   }
-  return timeline;
+  return mixes;
 }
 
 function neverFalls(slices: Slice[]): boolean {
@@ -109,17 +109,17 @@ function dated(sums: Step[]): Step[] {
 }
 
 /** For the slices of one quantity, run and grid, in order of their ends. */
-export function timelineOf(track: Slice[]): Timeline {
+export function hourlyMixesOf(track: Slice[]): HourlyMixes {
   const slices = track.map((slice, step) => ({ ...slice, step }));
   switch (slices[0]?.quantity) {
     case "rainMean":
     case "cloudMean":
-      return spanTimeline(slices, hoursLong);
+      return spanMixes(slices, hoursLong);
     case "rainSum":
-      return spanTimeline(slices, () => 1);
+      return spanMixes(slices, () => 1);
     case "rainSumUndated":
-      return spanTimeline(dated(slices), () => 1);
+      return spanMixes(dated(slices), () => 1);
     default:
-      return instantTimeline(slices);
+      return instantMixes(slices);
   }
 }

@@ -1,17 +1,17 @@
+import { groupBy } from "@packages/domain/list/groupBy";
 import { HOUR_MS } from "@packages/domain/time/durations";
 
-import { groupBy } from "../lists";
 import { type History, historyOf } from "./history";
+import { type HourlyMixes, hourlyMixesOf } from "./hourlyMixes";
 import { gridKey, type KeptGrid, keptGridOf } from "./keptGrid";
 import type { Quantity } from "./quantities";
 import type { Slice, SliceHeader } from "./slice";
-import { type Timeline, timelineOf } from "./timeline";
 
 /** One quantity of one run on one grid, through time. */
 export type Track = Pick<SliceHeader, "quantity" | "runAtMs" | "centre"> & {
   kept: KeptGrid;
   history: History;
-  timeline: Timeline;
+  mixes: HourlyMixes;
 };
 
 export type ModelRun = {
@@ -31,7 +31,7 @@ export type ModelRuns = {
 };
 
 /** Splits slices by quantity, run and grid, each group in order of time. */
-export function groupIntoTracks<Item extends SliceHeader>(slices: Item[]): Item[][] {
+export function groupIntoTracks<Item extends SliceHeader>(slices: Item[]): [Item, ...Item[]][] {
   const inOrder = slices.toSorted((a, b) => a.endMs - b.endMs);
   const trackKey = ({ quantity, runAtMs, centre, grid }: Item): string =>
     [quantity, runAtMs, centre, gridKey(grid)].join();
@@ -41,11 +41,9 @@ export function groupIntoTracks<Item extends SliceHeader>(slices: Item[]): Item[
 /** One at a time, because each track of a global run takes about ten milliseconds. */
 export function* buildTracks(slices: Slice[]): Generator<Track> {
   for (const steps of groupIntoTracks(slices)) {
-    const [first] = steps;
-    if (!first) continue;
-    const { quantity, runAtMs, centre, grid } = first;
-    const [history, timeline] = [historyOf(steps), timelineOf(steps)];
-    yield { quantity, runAtMs, centre, kept: keptGridOf(grid), history, timeline };
+    const { quantity, runAtMs, centre, grid } = steps[0];
+    const [history, mixes] = [historyOf(steps), hourlyMixesOf(steps)];
+    yield { quantity, runAtMs, centre, kept: keptGridOf(grid), history, mixes };
   }
 }
 
@@ -58,7 +56,7 @@ function runOf(unsorted: Track[]): ModelRun[] {
   const hours =
     endsMs.length === 1
       ? endsMs.map((endMs) => endMs / HOUR_MS)
-      : tracks.flatMap(({ timeline }) => [...timeline.keys()]);
+      : tracks.flatMap(({ mixes }) => [...mixes.keys()]);
   return [
     {
       runAtMs: first.runAtMs,

@@ -1,4 +1,5 @@
 import { RADIANS_PER_DEGREE } from "@packages/domain/geo/angles";
+import { KMH_PER_METRE_A_SECOND } from "@packages/domain/units/units";
 
 import { valueAtStep } from "./history";
 import type { Cell } from "./keptGrid";
@@ -12,8 +13,6 @@ export type HourRange = { first: number; count: number };
  * Every request fills dozens of these, hence the plain loops.
  */
 export type Series = Float64Array;
-
-const KMH_PER_METRE_A_SECOND = 3.6;
 
 function emptySeries({ count }: HourRange): Series {
   return new Float64Array(count).fill(Number.NaN);
@@ -42,14 +41,10 @@ export function firstOf(candidates: Series[], hours: HourRange): Series {
 }
 
 /** A blend of the cells that have a value. */
-export function amountSeries(
-  { history, timeline }: Track,
-  cells: Cell[],
-  hours: HourRange,
-): Series {
+export function amountSeries({ history, mixes }: Track, cells: Cell[], hours: HourRange): Series {
   const series = emptySeries(hours);
   for (let index = 0; index < hours.count; index++) {
-    const mix = timeline.get(hours.first + index);
+    const mix = mixes.get(hours.first + index);
     if (!mix) continue;
     let sum = 0;
     let weights = 0;
@@ -68,13 +63,13 @@ export function amountSeries(
 
 /** At the nearest cell. Between steps it turns the short way round. */
 export function directionSeries(
-  { history, timeline }: Track,
+  { history, mixes }: Track,
   [cell]: Cell[],
   hours: HourRange,
 ): Series {
   const series = emptySeries(hours);
   for (let index = 0; cell && index < hours.count; index++) {
-    const mix = timeline.get(hours.first + index);
+    const mix = mixes.get(hours.first + index);
     if (!mix) continue;
     const from = valueAtStep(history, cell.slot, mix.from);
     const turn = (valueAtStep(history, cell.slot, mix.to) - from) * RADIANS_PER_DEGREE;
@@ -95,8 +90,8 @@ export function windSeries(
   const isSameTime = (eastStep: number, northStep: number): boolean =>
     east.history.endsMs[eastStep] === north.history.endsMs[northStep];
   for (let index = 0; index < hours.count; index++) {
-    const u = east.timeline.get(hours.first + index);
-    const v = north.timeline.get(hours.first + index);
+    const u = east.mixes.get(hours.first + index);
+    const v = north.mixes.get(hours.first + index);
     if (!u || !v || !isSameTime(u.from, v.from) || !isSameTime(u.to, v.to)) continue;
     let speed = 0;
     let eastward = 0;

@@ -1,3 +1,5 @@
+import { toHundredths, toTenths } from "./rounding";
+
 /** WMO codes for drizzle and rain, each from this many millimetres an hour. */
 const RAIN_CODES = [
   { from: 7.6, code: 65 },
@@ -23,11 +25,11 @@ const DRY_UNDER_UNKNOWN_SKY = 1;
 export function weatherCodeOf(rainMmH: number, cloudPercent: number, capeJKg: number): number {
   if (Number.isNaN(rainMmH)) return Number.NaN;
   // Rounding keeps a value that was packed on a threshold from slipping under it.
-  const rain = Math.round(rainMmH * 100) / 100;
+  const rain = toHundredths(rainMmH);
   if (rain >= THUNDER.rainMmH && Math.round(capeJKg) >= THUNDER.capeJKg) return THUNDER.code;
   const wet = RAIN_CODES.find(({ from }) => rain >= from);
   if (wet) return wet.code;
   if (Number.isNaN(cloudPercent)) return DRY_UNDER_UNKNOWN_SKY;
-  const cloud = Math.round(cloudPercent * 10) / 10;
+  const cloud = toTenths(cloudPercent);
   return SKY_CODES.find(({ from }) => cloud >= from)?.code ?? CLEAR;
 }

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import { accessSpans } from "@packages/domain/outlook/accessSpans";
 import { beachWindows, rankBeachDays } from "@packages/domain/outlook/windows";
-import { HOME_COAST_ID } from "@packages/domain/spot/site";
-import { heightText, ifKnown } from "@packages/i18n/wording/measures";
+import { tideLimitText } from "@packages/i18n/wording/factorText";
+import { heightText } from "@packages/i18n/wording/measures";
 import { clockText, spanText } from "@packages/i18n/wording/times";
 
 import { usePlanDays } from "../../repositories/entitlementStore";
@@ -27,11 +27,7 @@ export function BeachSections({ outlook, day }: SiteDayProps): ReactElement {
   const when = { day: onDay({ outlook, day }) };
   const windows = beachWindows(outlook).filter((window) => window.day === day);
   const ranking = rankBeachDays(outlook).slice(0, RANKED_DAYS);
-  const limit = ifKnown(site.maxTideM, (metres) =>
-    t(site.id === HOME_COAST_ID ? "verdict:need.tideEstimate" : "verdict:need.tide", {
-      limit: heightText(metres, units),
-    }),
-  );
+  const limit = tideLimitText(site, units);
   return (
     <>
       <RowGroup title={t("beach.windows", when)}>

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import type { CatchRecord } from "@packages/domain/forecast/forecast";
 import type { Outlook } from "@packages/domain/outlook/outlook";
 import { createLocalClock } from "@packages/domain/time/localClock";
-import { roundTo, type Units } from "@packages/domain/units/units";
+import { KG_PER_POUND, roundTo, type Units } from "@packages/domain/units/units";
 import { translator } from "@packages/i18n/translator";
 import { ifKnown } from "@packages/i18n/wording/measures";
 import { dotted } from "@packages/i18n/wording/words";
@@ -15,7 +15,6 @@ import { RowGroup } from "../common/RowGroup";
 import { EmptyRow, FactRow } from "./rows";
 import { useShortList } from "./useShortList";
 
-const KG_PER_POUND = 0.45359237;
 /** A landing's date is the port's own, so no offset applies. */
 const CALENDAR = createLocalClock([]);
 
@@ -34,10 +33,7 @@ function amountText({ count, quantityKg }: CatchRecord, { height }: Units): stri
 export function CatchList({ outlook }: { outlook: Outlook }): ReactElement {
   const { t } = useTranslation("activity");
   const { units } = useProfile();
-  const newestFirst = [...useCatches(outlook.site)].sort(
-    (a, b) => Date.parse(b.date) - Date.parse(a.date),
-  );
-  const { shown, more } = useShortList(newestFirst, outlook.site.id);
+  const { shown, more } = useShortList(useCatches(outlook.site), outlook.site.id);
   const hasFeed = outlook.timeline.sources.landings;
   return (
     <RowGroup title={t("fish.catches")}>
