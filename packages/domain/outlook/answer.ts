@@ -26,15 +26,16 @@ export type Answer = SiteHour & {
 
 /** For each hour ahead that is usable anywhere, the site that is best then. */
 function bestByHour(outlooks: readonly Outlook[]): SiteHour[] {
-  const best = new Map<number, SiteHour>();
+  // Every outlook's `ahead` begins with the same hour, the current one.
+  const best: (SiteHour | undefined)[] = [];
   for (const outlook of outlooks) {
-    for (const hour of outlook.ahead) {
-      if (!hour.usable) continue;
-      const rival = best.get(hour.ms);
-      if (!rival || meritOf(hour) > meritOf(rival.hour)) best.set(hour.ms, { outlook, hour });
-    }
+    outlook.ahead.forEach((hour, hoursAhead) => {
+      if (!hour.usable) return;
+      const rival = best[hoursAhead];
+      if (!rival || meritOf(hour) > meritOf(rival.hour)) best[hoursAhead] = { outlook, hour };
+    });
   }
-  return [...best.values()].sort((a, b) => a.hour.ms - b.hour.ms);
+  return best.filter((pick) => pick !== undefined);
 }
 
 /** A day counts while more of its usable hours are scored than unknown; today also when it has none left. */

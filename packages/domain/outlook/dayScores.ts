@@ -13,13 +13,17 @@ export type DayScore = Rating & {
 /** The weaker hour of the best pair. Usable hours are one run, so neighbours here are so in time. */
 function bestHeld(outlook: Outlook, usable: readonly GradedHour[]): GradedHour | null {
   let best: GradedHour | null = null;
-  for (const [index, hour] of usable.entries()) {
+  let bestMerit = meritOf(UNRATED);
+  usable.forEach((hour, index) => {
     const next = usable.length === 1 ? hour : usable[index + 1];
-    if (!next) break;
-    const weaker = meritOf(next) < meritOf(hour) ? next : hour;
-    if (meritOf(weaker) <= meritOf(best ?? UNRATED)) continue;
-    if (!isWorthGoing(weaker) || next === hour || !isFleeting(outlook, next)) best = weaker;
-  }
+    const merit = meritOf(hour);
+    if (!next || merit <= bestMerit) return;
+    const weaker = meritOf(next) < merit ? next : hour;
+    if (meritOf(weaker) <= bestMerit) return;
+    if (isWorthGoing(weaker) && next !== hour && isFleeting(outlook, next)) return;
+    best = weaker;
+    bestMerit = meritOf(weaker);
+  });
   return best;
 }
 

@@ -1,4 +1,5 @@
 import { type Forecast, NO_WEATHER, type Readings } from "../forecast/forecast";
+import { groupBy } from "../list/groupBy";
 import { moonPhaseAt } from "../moon/moon";
 import { HOUR_MS, startOfHour } from "../time/durations";
 import { createLocalClock, type LocalClock } from "../time/localClock";
@@ -29,71 +30,85 @@ export type Timeline = {
 };
 
 const NO_READINGS: Readings = { ...NO_WEATHER, seaLevelM: null };
-const RUNOFF_MS = 48 * HOUR_MS;
+const RUNOFF_HOURS = 48;
 /** Keeps the ripple of a nearly tideless sea from counting as a running tide. */
 const LEAST_FULL_FLOW_M = 0.1;
 
-type ReadingsByHour = Map<number, Readings>;
+type ReadingsByHour = (Readings | undefined)[];
+
+/** An array, since without a JIT a Map with times for keys costs as much as the grading. */
+function readingsByHour({ hours }: Forecast, firstMs: number, count: number): ReadingsByHour {
+  const byHour: ReadingsByHour = new Array(count).fill(undefined);
+  hours.forEach((hour) => {
+    const index = Math.floor((Date.parse(hour.time) - firstMs) / HOUR_MS);
+    if (index >= 0 && index < count) byHour[index] = hour;
+  });
+  return byHour;
+}
 
 /** The forecast's last hour has no next one, so it goes by the change that led to it. */
-function levelChange(byHour: ReadingsByHour, ms: number): number | null {
-  const level = byHour.get(ms)?.seaLevelM ?? null;
-  const neighbour = (byHour.get(ms + HOUR_MS) ?? byHour.get(ms - HOUR_MS))?.seaLevelM ?? null;
+function levelChange(byHour: ReadingsByHour, index: number): number | null {
+  const level = byHour[index]?.seaLevelM ?? null;
+  const neighbour = (byHour[index + 1] ?? byHour[index - 1])?.seaLevelM ?? null;
   return level === null || neighbour === null ? null : Math.abs(neighbour - level);
 }
 
-function scaleTideMovement(day: readonly TimelineHour[]): void {
-  let fullFlow = LEAST_FULL_FLOW_M;
-  for (const { tideMovement } of day) {
-    if (tideMovement !== null && tideMovement > fullFlow) fullFlow = tideMovement;
-  }
-  for (const hour of day) if (hour.tideMovement !== null) hour.tideMovement /= fullFlow;
+function scaleTideMovement(day: readonly TimelineHour[], fullFlow: number): void {
+  day.forEach((hour) => {
+    if (hour.tideMovement !== null) hour.tideMovement /= fullFlow;
+  });
 }
 
 export function buildTimeline(forecast: Forecast, nowMs: number, days: number): Timeline {
   const clock = createLocalClock(forecast.utcOffsets);
   const today = clock.dayOf(nowMs);
-  const byHour: ReadingsByHour = new Map();
-  for (const hour of forecast.hours) byHour.set(startOfHour(Date.parse(hour.time)), hour);
   const daylight = forecast.daylight.map(({ dawn, dusk }) => ({
     startMs: Date.parse(dawn),
     endMs: Date.parse(dusk),
   }));
-
-  let ms = startOfHour(clock.startOfDay(today));
-  let lastRainMs = Number.NEGATIVE_INFINITY;
-  for (let earlier = ms - RUNOFF_MS; earlier < ms; earlier += HOUR_MS) {
-    if (isRain(byHour.get(earlier)?.weatherCode ?? null)) lastRainMs = earlier;
-  }
-  let thunderHourBefore = isThunder(byHour.get(ms - HOUR_MS)?.weatherCode ?? null);
-
+  const lightByDay = groupBy(daylight, ({ endMs }) => clock.dayOf(endMs));
   const { weather } = forecast.sources;
   const lacksThunder = weather.kind === "model" && weather.lacksThunder === true;
+
+  let ms = startOfHour(clock.startOfDay(today));
+  const firstMs = ms - RUNOFF_HOURS * HOUR_MS;
+  const hourCount = Math.ceil((clock.startOfDay(today + days) - firstMs) / HOUR_MS);
+  const byHour = readingsByHour(forecast, firstMs, hourCount + 1);
+
+  let index = 0;
+  let lastRain = -RUNOFF_HOURS;
+  for (; index < RUNOFF_HOURS; index++) {
+    if (isRain(byHour[index]?.weatherCode ?? null)) lastRain = index;
+  }
+  let thunderHourBefore = isThunder(byHour[index - 1]?.weatherCode ?? null);
 
   const hours: TimelineHour[] = [];
   for (let day = today; day < today + days; day++) {
     const dayEndMs = clock.startOfDay(day + 1);
-    const light = daylight.find(({ endMs }) => clock.dayOf(endMs) === day);
+    const light = lightByDay.get(day)?.[0];
     const firstOfDay = hours.length;
-    for (; ms < dayEndMs; ms += HOUR_MS) {
-      const readings = byHour.get(ms) ?? NO_READINGS;
+    let fullFlow = LEAST_FULL_FLOW_M;
+    for (; ms < dayEndMs; ms += HOUR_MS, index++) {
+      const readings = byHour[index] ?? NO_READINGS;
       const middleMs = ms + HOUR_MS / 2;
-      if (isRain(readings.weatherCode)) lastRainMs = ms;
+      const flow = levelChange(byHour, index);
+      if (flow !== null && flow > fullFlow) fullFlow = flow;
+      if (isRain(readings.weatherCode)) lastRain = index;
       hours.push({
         ms,
         day,
         hourOfDay: Math.floor(clock.minuteOfDay(ms) / 60),
         isLight: light !== undefined && middleMs >= light.startMs && middleMs <= light.endMs,
         readings,
-        rainedAtMs: ms - lastRainMs <= RUNOFF_MS ? lastRainMs : null,
+        rainedAtMs: index - lastRain <= RUNOFF_HOURS ? firstMs + lastRain * HOUR_MS : null,
         thunderHourBefore,
         lacksThunder,
-        tideMovement: levelChange(byHour, ms),
+        tideMovement: flow,
         moonPhase: moonPhaseAt(ms),
       });
       thunderHourBefore = isThunder(readings.weatherCode);
     }
-    scaleTideMovement(hours.slice(firstOfDay));
+    scaleTideMovement(hours.slice(firstOfDay), fullFlow);
   }
 
   const planEndMs = ms;

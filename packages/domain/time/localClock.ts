@@ -25,9 +25,9 @@ export function createLocalClock(offsets: readonly UtcOffset[]): LocalClock {
   }));
 
   function wallMs(ms: number): number {
-    let shift = 0;
-    for (const span of spans) if (span.from <= ms) shift = span.shift;
-    return ms + shift;
+    let index = spans.length - 1;
+    while (index > 0 && (spans[index]?.from ?? ms) > ms) index--;
+    return ms + (spans[index]?.shift ?? 0);
   }
 
   return {

@@ -25,7 +25,13 @@ export function rateHour(activity: Activity, hour: Conditions, siting: Siting): 
   let cap = 100;
   let unsafe = false;
   let lacksReading = false;
-  for (const requirement of REQUIREMENTS[activity]) {
+  const requirements = REQUIREMENTS[activity];
+  // By index, because without a JIT an iterator costs more than the rules themselves.
+  for (
+    let index = 0, requirement = requirements[0];
+    requirement;
+    requirement = requirements[++index]
+  ) {
     const lost = requirement.pointsLost(hour, siting);
     if (lost === null) lacksReading = true;
     else score -= lost;

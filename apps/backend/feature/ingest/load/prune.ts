@@ -66,7 +66,10 @@ export function spentSlices(
     .filter(({ endMs, fileKey }) => endMs >= oldestMs || listedKeys.has(fileKey))
     .sort((a, b) => a.runAtMs - b.runAtMs || a.id - b.id);
   const distinct = new Map(current.map((slice) => [identityOf(slice), slice]));
-  const rivals = groupBy(distinct.values(), ({ quantity, grid }) => `${quantity} ${gridKey(grid)}`);
+  const rivals = groupBy(
+    [...distinct.values()],
+    ({ quantity, grid }) => `${quantity} ${gridKey(grid)}`,
+  );
   const kept = new Set([...rivals.values()].flatMap(notOvertaken));
   return slices.filter((slice) => !kept.has(slice)).map(({ id }) => id);
 }
