@@ -1,14 +1,23 @@
-import { spawn } from "node:child_process";
+import { execFile, spawn } from "node:child_process";
 import { once } from "node:events";
 import { writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
+import { promisify } from "node:util";
 
 import { sql } from "drizzle-orm";
 import { afterAll, describe, expect, test } from "vitest";
 
 import { scratchFolder } from "../../test/scratchFolder";
 import { openEmbedded, openInMemory } from "./embedded";
+
+const nodeRunning = (script, dataDir) => [
+  "--import=tsx",
+  "--input-type=module",
+  "-e",
+  script,
+  dataDir,
+];
 
 test("a folder in use is refused, and opens with its rows as soon as its holder is killed", async () => {
   const dataDir = await scratchFolder();
@@ -18,13 +27,7 @@ test("a folder in use is refused, and opens with its rows as soon as its holder 
     await database.execute("create table kept as select 7 as n");
     console.log("ready");
     process.stdin.resume();`;
-  const holder = spawn(process.execPath, [
-    "--import=tsx",
-    "--input-type=module",
-    "-e",
-    script,
-    dataDir,
-  ]);
+  const holder = spawn(process.execPath, nodeRunning(script, dataDir));
   await once(holder.stdout, "data");
 
   await expect(openEmbedded(dataDir)).rejects.toThrow(/in use by another process/);
@@ -36,6 +39,33 @@ test("a folder in use is refused, and opens with its rows as soon as its holder 
   await close();
   await (await openEmbedded(dataDir)).close();
 });
+
+// The limit on file size stands in for a full disk, and binds the whole process.
+test.runIf(process.platform === "linux")(
+  "a full disk fails one write, and then it recovers",
+  async () => {
+    const script = `
+    const { execSync } = await import("node:child_process");
+    const { openEmbedded } = await import("${new URL("./embedded.ts", import.meta.url)}");
+    const { database, close } = await openEmbedded(process.argv[1]);
+    const insert = (n) => database.execute("insert into kept values (" + n + ")");
+    const limitFiles = (bytes) => execSync("prlimit --pid " + process.pid + " --fsize=" + bytes + ":");
+    await database.execute("create table kept as select 1 as n");
+    process.on("SIGXFSZ", () => {});
+    limitFiles(1000);
+    console.log(await insert(2).catch((error) => error.cause.message));
+    limitFiles("unlimited");
+    await insert(3);
+    console.log(JSON.stringify((await database.execute("select n from kept")).rows));
+    await close();`;
+    const { stdout } = await promisify(execFile)(
+      process.execPath,
+      nodeRunning(script, await scratchFolder()),
+      { timeout: 50_000 },
+    );
+    expect(stdout).toMatch(/could not write to log file.*\n\[\{"n":1\},\{"n":3\}\]/);
+  },
+);
 
 test("a DATA_DIR that is a file is refused by name", async () => {
   const file = join(await scratchFolder(), "notes.txt");
