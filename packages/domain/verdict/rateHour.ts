@@ -1,6 +1,6 @@
 import type { Activity } from "../activity/activity";
 import { GOOD_FROM, gradeOf, MARGINAL_FROM, type Rating, UNRATED } from "./grade";
-import type { Conditions, Limit, Requirement, Siting } from "./requirement";
+import type { Conditions, Factor, Limit, Requirement, Siting } from "./requirement";
 import { BEACH_REQUIREMENTS } from "./rules/beach";
 import { DIVE_REQUIREMENTS } from "./rules/dive";
 import { FISH_REQUIREMENTS } from "./rules/fish";
@@ -12,6 +12,15 @@ export const REQUIREMENTS: Record<Activity, readonly Requirement[]> = {
   dive: DIVE_REQUIREMENTS,
   fish: FISH_REQUIREMENTS,
 };
+
+/** Each level at which some activity calls this factor unsafe. */
+export function hazardLimits(factor: Factor): number[] {
+  return Object.values(REQUIREMENTS)
+    .flat()
+    .flatMap((requirement) =>
+      requirement.factor === factor ? (requirement.need.unsafeFrom ?? []) : [],
+    );
+}
 
 const CAPS: Record<Limit["kind"], number> = {
   unsafe: MARGINAL_FROM - 1,

@@ -71,6 +71,24 @@ test("a calm report calls off a gale for its own hour only", () => {
   expect(column(series, "windSpeedKmh").slice(0, 8)).toEqual([48, 12, 41, 41, 41, 41, 42, 48]);
 });
 
+test("a low report does not call off a swell that is still to come, but corrects a steady one", () => {
+  const heights = (model) => {
+    const changes = model.map((waveHeightM) => ({ waveHeightM }));
+    const series = corrected([{ ...OFFSHORE, waveHeightM: 0.9 }], { changes });
+    return column(series, "waveHeightM").slice(1, 4);
+  };
+  expect(heights([1.5, 1.5, 2.1, 2.2])).toEqual([0.9, 2, 2]);
+  expect(heights([2.1, 2.1, 2.1, 2.1])).toEqual([0.9, 1.1, 1.3]);
+});
+
+test("an earlier report that agreed with the model leaves a later change of wind alone", () => {
+  const landBreeze = { windSpeedKmh: 10, windDirDeg: 90 };
+  const report = { ...OFFSHORE, ...landBreeze, observedAtMs: RUN - 10 * MINUTE_MS };
+  const onshore = { windSpeedKmh: 34, windDirDeg: 270 };
+  const { hours } = corrected([report], { model: { ...MODEL, ...onshore }, changes: [landBreeze] });
+  expect(hours.slice(1, 3)).toMatchObject([onshore, onshore]);
+});
+
 test("a breath of land breeze does not turn the onshore wind that follows", () => {
   const model = { ...MODEL, windSpeedKmh: 34, windDirDeg: 270 };
   const report = { ...OFFSHORE, windSpeedKmh: 3.6, windDirDeg: 90 };

@@ -1,6 +1,6 @@
 import type { WeatherReadings } from "@packages/domain/forecast/forecast";
 import { RADIANS_PER_DEGREE, turnBetween } from "@packages/domain/geo/angles";
-import { STRONG_WIND_KMH } from "@packages/domain/verdict/rules/hazards";
+import { hazardLimits } from "@packages/domain/verdict/rateHour";
 
 import type { BuoyReadings } from "../../../infra/buoy/readBuoyTable";
 import { toHundredths, toTenths, toWholeDegrees } from "../model/rounding";
@@ -14,6 +14,8 @@ export type Correction = (
 
 const FADES_OVER_HOURS = 6;
 const WATER_FILLS_HOURS = 24;
+const UNSAFE_WAVES_M = hazardLimits("waves");
+const UNSAFE_WINDS_KMH = hazardLimits("wind");
 
 function clamp(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
@@ -30,6 +32,11 @@ function errorKeepingRise(
   then: number | null | undefined,
 ): number {
   return Math.max(difference(measured, now), difference(measured, then ?? now));
+}
+
+/** A hazard that has not come yet may only be late: the highest limit that the model goes on to reach. */
+function limitReached(limits: number[], from: number, modelled: number): number {
+  return Math.max(0, ...limits.filter((limit) => from < limit && limit <= modelled));
 }
 
 /** Where the model has no value, the report stands in for the present hour alone. */
@@ -51,8 +58,9 @@ export const correctWaves: Correction = (fromNow, report, reported) => {
   const { waveHeightM: height, swellPeriodS: period, swellDirDeg: direction } = report;
   if (height !== null) {
     const error = errorKeepingRise(height, now?.waveHeightM, reported?.waveHeightM);
+    const thenM = reported?.waveHeightM ?? 0;
     fade(fromNow, "waveHeightM", height, (metres, share) =>
-      toHundredths(clamp(metres + share * error, 0, 35)),
+      toHundredths(clamp(metres + share * error, limitReached(UNSAFE_WAVES_M, thenM, metres), 35)),
     );
   }
   if (period !== null) {
@@ -73,12 +81,16 @@ function vectorOf(kmh: number, fromDeg: number): { x: number; y: number } {
 }
 
 /** As vectors, so that the direction of a near calm cannot swing the stronger wind that follows. */
-function turnWind(fromNow: WeatherReadings[], kmh: number, fromDeg: number): void {
-  const [now] = fromNow;
+function turnWind(
+  fromNow: WeatherReadings[],
+  kmh: number,
+  fromDeg: number,
+  reported: WeatherReadings | undefined,
+): void {
   const measured = vectorOf(kmh, fromDeg);
-  const modelled = vectorOf(now?.windSpeedKmh ?? kmh, now?.windDirDeg ?? fromDeg);
+  const modelled = vectorOf(reported?.windSpeedKmh ?? kmh, reported?.windDirDeg ?? fromDeg);
   fade(fromNow, "windDirDeg", fromDeg, (from, share, hour) => {
-    if (hour === now) return toWholeDegrees(fromDeg);
+    if (hour === reported || share === 0) return toWholeDegrees(fromDeg);
     const { x, y } = vectorOf(hour.windSpeedKmh ?? 0, from);
     const angle = Math.atan2(
       x + share * (measured.x - modelled.x),
@@ -90,11 +102,11 @@ function turnWind(fromNow: WeatherReadings[], kmh: number, fromDeg: number): voi
 
 export const correctWind: Correction = (fromNow, { windSpeedKmh: speed, windDirDeg }, reported) => {
   if (speed === null) return;
-  if (windDirDeg !== null) turnWind(fromNow, speed, windDirDeg);
+  if (windDirDeg !== null) turnWind(fromNow, speed, windDirDeg, reported);
   const error = errorKeepingRise(speed, fromNow[0]?.windSpeedKmh, reported?.windSpeedKmh);
   fade(fromNow, "windSpeedKmh", speed, (kmh, share, hour) => {
-    // A gale that has not come yet may only be late, so a report calls off no hour but its own.
-    const least = kmh >= STRONG_WIND_KMH && hour !== reported ? STRONG_WIND_KMH : 0;
+    // Wind gets up in minutes, so a report calls off a gale for no hour but its own.
+    const least = hour === reported ? 0 : limitReached(UNSAFE_WINDS_KMH, 0, kmh);
     return toTenths(clamp(kmh + share * error, least, 450));
   });
 };
