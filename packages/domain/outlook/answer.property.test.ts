@@ -10,6 +10,7 @@ import {
   TUESDAY_MORNING,
 } from "../forecast/test/sampleForecast";
 import { HOUR_MS, MINUTE_MS } from "../time/durations";
+import { isWorthGoing } from "../verdict/grade";
 import { answerFor, improvesAt } from "./answer";
 import { outlookFor } from "./outlook";
 import { isFleeting } from "./windows";
@@ -40,7 +41,7 @@ const anyAnswer = fc
         seaLevelM: sampleTide(hour, lowHour),
       });
       return outlookFor(
-        sampleSite(activity, { id: `site${index}` }),
+        sampleSite(activity, { id: `site${index}`, maxTideM: 1.4 - 0.3 * index }),
         sampleForecast(changes, { nowMs }),
         nowMs,
         3,
@@ -48,8 +49,12 @@ const anyAnswer = fc
     });
     return {
       answer: answerFor(outlooks),
-      usable: outlooks.flatMap(({ ahead }) => ahead.filter((hour) => hour.usable)),
-      isLasting: (hour) => !isFleeting(outlooks[0], hour),
+      usable: outlooks.flatMap((outlook) =>
+        outlook.ahead.filter(
+          (hour) =>
+            hour.usable && (hour.ms <= nowMs || !isWorthGoing(hour) || !isFleeting(outlook, hour)),
+        ),
+      ),
     };
   });
 
@@ -66,9 +71,9 @@ it("answers for the first usable hour, and is good if any site then is", () => {
 });
 
 it("returns at the first good hour of any site, or else the first marginal one", () => {
-  forAnyAnswer(({ answer, usable, isLasting }) => {
+  forAnyAnswer(({ answer, usable }) => {
     if (answer.hour.verdict !== "poor") return;
-    const later = usable.filter((hour) => hour.ms > answer.hour.ms && isLasting(hour));
+    const later = usable.filter((hour) => hour.ms > answer.hour.ms);
     const first = (grade) => earliest(later.filter(({ verdict }) => verdict === grade));
     expect(improvesAt(answer)).toBe(first("good") ?? first("marginal"));
   });

@@ -32,7 +32,9 @@ function bestByHour(outlooks: readonly Outlook[]): SiteHour[] {
     outlook.ahead.forEach((hour, hoursAhead) => {
       if (!hour.usable) return;
       const rival = best[hoursAhead];
-      if (!rival || meritOf(hour) > meritOf(rival.hour)) best[hoursAhead] = { outlook, hour };
+      if (rival && meritOf(hour) <= meritOf(rival.hour)) return;
+      if (hoursAhead > 0 && isWorthGoing(hour) && isFleeting(outlook, hour)) return;
+      best[hoursAhead] = { outlook, hour };
     });
   }
   return best.filter((pick) => pick !== undefined);
@@ -71,13 +73,10 @@ export function answerFor(outlooks: readonly Outlook[]): Answer | null {
   const chosen = picks[0];
   if (!chosen) return null;
   const { outlook, hour } = chosen;
-  const firstLater = (suits: (later: GradedHour) => boolean): SiteHour | undefined =>
-    picks.find(
-      (pick) => pick !== chosen && suits(pick.hour) && !isFleeting(pick.outlook, pick.hour),
-    );
+  const later = picks.slice(1);
   const good =
-    hour.verdict === "good" ? undefined : firstLater(({ verdict }) => verdict === "good");
-  const firstBetter = firstLater(isWorthGoing);
+    hour.verdict === "good" ? undefined : later.find((pick) => pick.hour.verdict === "good");
+  const firstBetter = later.find((pick) => isWorthGoing(pick.hour));
   const lastGraded = picks.filter((pick) => isScored(pick.hour)).at(-1) ?? chosen;
   return {
     outlook,

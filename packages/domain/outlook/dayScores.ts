@@ -29,7 +29,9 @@ function bestHeld(outlook: Outlook, usable: readonly GradedHour[]): GradedHour |
 
 function scoreDay(outlook: Outlook, day: number, hours: readonly GradedHour[]): DayScore {
   const usable = hours.filter((hour) => hour.usable);
-  const best = bestHeld(outlook, usable);
+  const last = usable.length > 1 ? usable.at(-1) : undefined;
+  const endsEarly = last !== undefined && isWorthGoing(last) && isFleeting(outlook, last);
+  const best = bestHeld(outlook, endsEarly ? usable.slice(0, -1) : usable);
   const hour = best?.verdict === "poor" && isMostlyUnknown(usable) ? null : best;
   const { value, verdict, unsafe } = hour ?? UNRATED;
   return { day, value, verdict, unsafe, hour, isOver: usable.length === 0 };

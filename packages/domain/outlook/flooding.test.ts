@@ -70,6 +70,11 @@ test("a few minutes of sand are no return time, and no second hour of a day's sc
   expect(dayScores(beachTomorrow(9.75))[1].verdict).toBe("good");
 });
 
+test("a beach's last full hour is the day's score when the next one is cut short", () => {
+  const outlook = beachAt(Date.parse("2025-06-10T17:05-07:00"), 15, sampleTide(18.3, 15));
+  expect(dayScores(outlook)[0].verdict).toBe("good");
+});
+
 test("a day with tides and no weather has no score, though some of its hours are covered", () => {
   const forecast = sampleForecast(({ day, hour }) => ({
     ...(day > 0 && NO_WEATHER),
