@@ -149,6 +149,7 @@ test("every tab and Spot Detail holds up in light, in dark and at 320 pt", async
   const spots = ACTIVITIES.flatMap((activity) => [
     sampleSpot({ activity, name: LONG_NAME }),
     sampleSpot({ activity, name: "The Cove", facingDeg: 350 }),
+    sampleSpot({ activity, name: "Ocean Beach", lat: 37.76, lon: -122.511, regionId: "norcal" }),
   ]);
   const page = await openApp(await startTestServer({ FORECAST_SOURCE, LANDINGS_DIR }), {
     spots,
@@ -167,4 +168,6 @@ test("every tab and Spot Detail holds up in light, in dark and at 320 pt", async
   await see(page, "42 landed · 310 kg");
   await page.goto(`/spot/surf/${spots[0].id}`);
   await inspectWhole("spot-detail");
+  await page.goto(`/spot/dive/${spots.find(({ activity }) => activity === "dive").id}`);
+  await inspectWhole("spot-detail-dive");
 }, 240_000);

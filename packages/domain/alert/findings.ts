@@ -1,5 +1,5 @@
 import { isRunStale } from "../forecast/freshness";
-import { usableHoursOn } from "../outlook/dayPicks";
+import { hasGapsOn, usableHoursOn } from "../outlook/dayPicks";
 import { dayScores } from "../outlook/dayScores";
 import { type GradedHour, isChecked, type Outlook } from "../outlook/outlook";
 import { beachWindows, type HourWindow } from "../outlook/windows";
@@ -85,11 +85,6 @@ export function findAlerts(prefs: AlertPrefs, outlookOf: OutlookSource): Finding
   });
 }
 
-function hasGaps({ ahead, timeline, nowMs }: Outlook, daysAhead: number): boolean {
-  const day = timeline.clock.dayOf(nowMs) + daysAhead;
-  return ahead.some((hour) => hour.conditions.day === day && hour.usable && hour.value === null);
-}
-
 function bestOfDay(outlooks: readonly Outlook[], daysAhead: number): Finding[] {
   const [best] = outlooks
     .flatMap((outlook) => {
@@ -99,7 +94,9 @@ function bestOfDay(outlooks: readonly Outlook[], daysAhead: number): Finding[] {
     .sort((a, b) => meritOf(b.hour) - meritOf(a.hour));
   if (!best) return [];
   // A day cannot be written off while some of its hours are unknown.
-  const isSure = isWorthGoing(best.hour) || !outlooks.some((one) => hasGaps(one, daysAhead));
+  const isSure =
+    isWorthGoing(best.hour) ||
+    !outlooks.some((one) => hasGapsOn(one, one.timeline.clock.dayOf(one.nowMs) + daysAhead));
   if (!isSure) return [];
   const hours = usableHoursOn(best.outlook, best.hour.conditions.day);
   return [{ kind: "digest", ...best, unsafeHour: hours.find(({ unsafe }) => unsafe) ?? null }];

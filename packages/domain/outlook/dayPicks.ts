@@ -13,6 +13,11 @@ export function usableHoursOn({ ahead }: Outlook, day: number): GradedHour[] {
   return ahead.filter(({ usable, conditions }) => usable && conditions.day === day);
 }
 
+/** With gaps in a day, finding no window says nothing of the sea. */
+export function hasGapsOn(outlook: Outlook, day: number): boolean {
+  return usableHoursOn(outlook, day).some(({ value }) => value === null);
+}
+
 /** In a zone other than the reader's, a day may be gone already or not yet in the plan. */
 export function dayScoreOn(outlook: Outlook, day: number): DayScore {
   const [score] = dayScores({ ...outlook, ahead: usableHoursOn(outlook, day) });

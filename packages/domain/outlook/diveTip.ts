@@ -7,8 +7,7 @@ import { endOfUse } from "./windows";
 
 /** What to tell a diver about a day. Only `clear` and `hazy` suggest a time to go. */
 export type DiveTip =
-  | { kind: "clear" | "hazy"; span: Span; hasUnsafeHours: boolean }
-  | { kind: "unsafe" | "unknown" | "murky" | "dark" };
+  { kind: "clear" | "hazy"; span: Span } | { kind: "unsafe" | "unknown" | "murky" | "dark" };
 
 /** The unbroken run of hours like `pick`, cut at dawn and dusk. */
 function spanAround(outlook: Outlook, hours: readonly GradedHour[], pick: GradedHour): Span {
@@ -30,7 +29,6 @@ function spanAround(outlook: Outlook, hours: readonly GradedHour[], pick: Graded
 export function diveTipFor(outlook: Outlook, score: DayScore): DiveTip {
   if (score.isOver) return { kind: "dark" };
   const hours = usableHoursOn(outlook, score.day);
-  const hasUnsafeHours = hours.some(({ unsafe }) => unsafe);
   const pick = tellingHour(outlook, score);
   if (pick?.unsafe) return { kind: "unsafe" };
   if (pick?.verdict === "poor") return { kind: "murky" };
@@ -38,6 +36,5 @@ export function diveTipFor(outlook: Outlook, score: DayScore): DiveTip {
   return {
     kind: pick.verdict === "good" ? "clear" : "hazy",
     span: spanAround(outlook, hours, pick),
-    hasUnsafeHours,
   };
 }

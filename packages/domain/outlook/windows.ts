@@ -68,6 +68,20 @@ function windowOf(outlook: Outlook, hours: GradedHour[]): HourWindow | null {
   };
 }
 
+type UnsafeSpan = Span & { first: GradedHour };
+
+/** The runs of unsafe hours among these. */
+export function unsafeSpans(hours: readonly GradedHour[]): UnsafeSpan[] {
+  const spans: UnsafeSpan[] = [];
+  for (const hour of hours.filter(({ unsafe }) => unsafe)) {
+    const { ms } = hour;
+    const last = spans.at(-1);
+    if (last?.endMs === ms) last.endMs += HOUR_MS;
+    else spans.push({ startMs: ms, endMs: ms + HOUR_MS, first: hour });
+  }
+  return spans;
+}
+
 /** The runs of good, usable hours from now on. */
 export function goodWindows(outlook: Outlook): HourWindow[] {
   return runsOf(outlook, outlook.ahead, ({ verdict }) => verdict === "good").flatMap(

@@ -30,10 +30,12 @@ export function homeCoastSite(coast: Coast, activity: Activity): Site {
   };
 }
 
+export function isNearHome(spot: Position, coast: Coast): boolean {
+  return distanceKm(spot, coast) <= NEAR_HOME_KM;
+}
+
 /** The sites that Today weighs for an activity: the spots near home, or else the home coast. */
 export function sitesNearHome(spots: readonly Site[], coast: Coast, activity: Activity): Site[] {
-  const near = spots.filter(
-    (spot) => spot.activity === activity && distanceKm(spot, coast) <= NEAR_HOME_KM,
-  );
+  const near = spots.filter((spot) => spot.activity === activity && isNearHome(spot, coast));
   return near.length > 0 ? near : [homeCoastSite(coast, activity)];
 }

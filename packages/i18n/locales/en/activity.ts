@@ -15,11 +15,12 @@ export const activity = {
   showMore: "Show more ({{left}} left)",
   sites: {
     title: "Best {{day}}",
+    far: "Far from home, in local time",
     opensDetail: "Opens the spot's hours and tide",
     over: "The day is over here",
     at: "At {{time}}",
     noForecast: "No forecast for this day on this device",
-    hazardNow: "Now · {{hazard}}",
+    hazard: "{{span}} · {{hazard}}",
     add: {
       surf: "Add a surf spot",
       beach: "Add a beach",
@@ -29,6 +30,7 @@ export const activity = {
     change: "Change spot",
     choose: "Show the charts for",
   },
+  tooLittleData: "Too little data to find a window {{day}}.",
   now: "Now",
   dark: "Dark",
   hourly: {
@@ -40,6 +42,7 @@ export const activity = {
     unusable: "Outside beach hours",
     time: "Time",
     waves: "Waves",
+    visibility: "vis. {{range}}",
     swell: "Swell",
     wind: "Wind",
     weather: "Weather",
@@ -53,6 +56,7 @@ export const activity = {
     ranking: "Best beach days",
     rankedFrom: "Ranked by window hours and score, out of the next {{count}} days.",
     rank: "{{place}}. {{day}}",
+    noDaysInData: "Too little data to rank the days.",
     noDays: "No day has a window around a low tide.",
   },
   dive: {
@@ -64,7 +68,6 @@ export const activity = {
       murky: "Too murky to be worth a dive",
       dark: "Too dark to dive",
     },
-    unsafeHours: "; unsafe at other hours",
   },
   fish: {
     windows: "Best windows {{day}}",
@@ -72,9 +75,9 @@ export const activity = {
     catches: "Recent catches",
     noFeed: "This region has no landings feed.",
     noCatches: "No catches reported in the last 14 days.",
-    count: "{{count}} landed",
-    kg: "{{weight}} kg",
-    lb: "{{weight}} lb",
+    count: "{{count, number}} landed",
+    kg: "{{weight, number}} kg",
+    lb: "{{weight, number}} lb",
   },
   detail: {
     edit: "Edit",

@@ -12,7 +12,8 @@ import { SiteList } from "./SiteList";
 import { useChosenDay } from "./useChosenDay";
 
 type ActivityDaysProps = {
-  outlooks: readonly Outlook[];
+  near: readonly Outlook[];
+  far: readonly Outlook[];
   focus: Outlook;
   onPickFocus(siteId: string): void;
   /** Follows the sites' cards. */
@@ -21,24 +22,32 @@ type ActivityDaysProps = {
 
 /** All of a tab that follows the chosen day. */
 export function ActivityDays({
-  outlooks,
+  near,
+  far,
   focus,
   onPickFocus,
   children,
 }: ActivityDaysProps): ReactElement {
   const { t } = useTranslation("activity");
   const [day, pickDay] = useChosenDay(focus);
-  const scores = useMemo(() => bestDayScores(focus, outlooks), [focus, outlooks]);
+  // A good day on another coast is no reason to go to the sea here.
+  const scores = useMemo(
+    () => bestDayScores(focus, near.includes(focus) ? near : []),
+    [focus, near],
+  );
   return (
     <>
       <DayStrip outlook={focus} scores={scores} day={day} onPick={pickDay} />
-      <SiteList
-        title={t("sites.title", { day: onDay({ outlook: focus, day }) })}
-        outlooks={outlooks}
-        day={day}
-      />
+      {near.length > 0 && (
+        <SiteList
+          title={t("sites.title", { day: onDay({ outlook: focus, day }) })}
+          outlooks={near}
+          day={day}
+        />
+      )}
       {children}
-      <FocusPicker focus={focus} outlooks={outlooks} onPick={onPickFocus} />
+      {far.length > 0 && <SiteList title={t("sites.far")} outlooks={far} day={day} />}
+      <FocusPicker focus={focus} outlooks={[...near, ...far]} onPick={onPickFocus} />
       <FocusSections outlook={focus} day={day} />
     </>
   );

@@ -18,11 +18,11 @@ import { useActivity } from "./useActivity";
 export function ActivityPage({ activity }: { activity: Activity }): ReactElement {
   const { t } = useTranslation(["activity", "common"]);
   const navigation = useNavigation();
-  const { outlooks, status, hasSpots, waiting, focus, pickFocus } = useActivity(activity);
+  const { near, far, status, hasSpotsNear, waiting, focus, pickFocus } = useActivity(activity);
   const otherSites = (
     <>
       {!status.isLoading && waiting.map((site) => <WaitingSiteCard key={site.id} site={site} />)}
-      {!hasSpots && (
+      {!hasSpotsNear && (
         <Button
           variant="secondary"
           icon={Plus}
@@ -45,7 +45,7 @@ export function ActivityPage({ activity }: { activity: Activity }): ReactElement
         }
       />
       {focus ? (
-        <ActivityDays outlooks={outlooks} focus={focus} onPickFocus={pickFocus}>
+        <ActivityDays near={near} far={far} focus={focus} onPickFocus={pickFocus}>
           {otherSites}
         </ActivityDays>
       ) : (

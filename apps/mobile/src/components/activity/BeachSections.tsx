@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { accessSpans } from "@packages/domain/outlook/accessSpans";
+import { hasGapsOn } from "@packages/domain/outlook/dayPicks";
 import { beachWindows, rankBeachDays } from "@packages/domain/outlook/windows";
 import { tideLimitText } from "@packages/i18n/wording/factorText";
 import { heightText } from "@packages/i18n/wording/measures";
@@ -27,6 +28,7 @@ export function BeachSections({ outlook, day }: SiteDayProps): ReactElement {
   const when = { day: onDay({ outlook, day }) };
   const windows = beachWindows(outlook).filter((window) => window.day === day);
   const ranking = rankBeachDays(outlook).slice(0, RANKED_DAYS);
+  const noneKey = hasGapsOn(outlook, day) ? "tooLittleData" : "beach.noWindows";
   const limit = tideLimitText(site, units);
   return (
     <>
@@ -42,7 +44,7 @@ export function BeachSections({ outlook, day }: SiteDayProps): ReactElement {
             score={score}
           />
         ))}
-        {windows.length === 0 && <EmptyRow message={t("beach.noWindows", when)} />}
+        {windows.length === 0 && <EmptyRow message={t(noneKey, when)} />}
       </RowGroup>
       <RowGroup title={t("beach.access")} footnote={limit ?? undefined}>
         <DayTide outlook={outlook} day={day} />
@@ -66,7 +68,9 @@ export function BeachSections({ outlook, day }: SiteDayProps): ReactElement {
             score={ranked.score}
           />
         ))}
-        {ranking.length === 0 && <EmptyRow message={t("beach.noDays")} />}
+        {ranking.length === 0 && (
+          <EmptyRow message={t(hasGapsOn(outlook, day) ? "beach.noDaysInData" : "beach.noDays")} />
+        )}
       </RowGroup>
     </>
   );

@@ -59,7 +59,6 @@ export function DiveVisibility({ outlook, score }: SiteDay): ReactElement {
     <View className="gap-1">
       <AppText weight="semibold" tone={tip.kind === "unsafe" ? "danger" : "ink"}>
         {t(`dive.tip.${tip.kind}`, { span: "span" in tip ? spanText(tip.span, clock) : "" })}
-        {"span" in tip && tip.hasUnsafeHours && t("dive.unsafeHours")}
       </AppText>
       <RangeBar label={t("now")} hour={outlook.ahead[0] ?? null} />
       {days.map((day) => (

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { moonPhaseAt } from "@packages/domain/moon/moon";
-import { goodWindowsOn } from "@packages/domain/outlook/dayPicks";
+import { goodWindowsOn, hasGapsOn } from "@packages/domain/outlook/dayPicks";
 import { DAY_MS } from "@packages/domain/time/durations";
 import { moonText } from "@packages/i18n/wording/measures";
 import { spanText } from "@packages/i18n/wording/times";
@@ -18,6 +18,7 @@ export function FishSections({ outlook, day }: SiteDayProps): ReactElement {
   const { clock, tides } = outlook.timeline;
   const when = { day: onDay({ outlook, day }) };
   const windows = goodWindowsOn(outlook, day);
+  const noneKey = hasGapsOn(outlook, day) ? "tooLittleData" : "fish.noWindows";
   const middayMs = clock.startOfDay(day) + DAY_MS / 2;
   return (
     <>
@@ -26,7 +27,7 @@ export function FishSections({ outlook, day }: SiteDayProps): ReactElement {
           <WindowRow key={window.startMs} title={spanText(window, clock)} score={window.score} />
         ))}
         {windows.length === 0 && (
-          <EmptyRow message={tides.length > 0 ? t("fish.noWindows", when) : t("verdict:noTide")} />
+          <EmptyRow message={tides.length > 0 ? t(noneKey, when) : t("verdict:noTide")} />
         )}
         <FactRow
           label={t("verdict:factor.moon")}

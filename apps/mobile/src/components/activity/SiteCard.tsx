@@ -6,11 +6,12 @@ import { View } from "react-native";
 
 import type { SiteHour } from "@packages/domain/outlook/answer";
 import { type SiteDay, tellingHour } from "@packages/domain/outlook/dayPicks";
+import { unsafeSpans } from "@packages/domain/outlook/windows";
 import type { Site } from "@packages/domain/spot/site";
 import { type Rating, UNRATED } from "@packages/domain/verdict/grade";
 import { headlineText, siteText } from "@packages/i18n/wording/headlineText";
 import { reasonTexts } from "@packages/i18n/wording/reasonText";
-import { clockText } from "@packages/i18n/wording/times";
+import { clockText, spanText } from "@packages/i18n/wording/times";
 
 import { useProfile } from "../../repositories/profileStore";
 import { activityIds } from "../../testing/activityIds";
@@ -19,6 +20,7 @@ import { Card } from "../common/Card";
 import { Glyph } from "../common/Glyph";
 import { Tappable } from "../common/Tappable";
 import { DiveVisibility } from "./DiveVisibility";
+import type { SiteDayProps } from "./dayText";
 import { ScoredTitle } from "./ScoredTitle";
 
 type SiteLinkProps = { site: Site; day?: number; rating?: Rating; children: ReactNode };
@@ -74,14 +76,28 @@ function HourFacts({ outlook, hour }: SiteHour): ReactElement {
   );
 }
 
+/** A good afternoon must not hide an unsafe morning, or a hazard this minute. */
+function HazardLines({ outlook, day }: SiteDayProps): ReactElement[] {
+  const { t } = useTranslation("activity");
+  const hours = outlook.ahead.filter(
+    ({ unsafe, usable, conditions }, ahead) =>
+      unsafe && conditions.day === day && (usable || ahead === 0),
+  );
+  return unsafeSpans(hours).map(({ first, ...span }) => (
+    <AppText key={span.startMs} weight="semibold" tone="danger">
+      {t("sites.hazard", {
+        span: spanText(span, outlook.timeline.clock),
+        hazard: reasonTexts(outlook, first)[0] ?? "",
+      })}
+    </AppText>
+  ));
+}
+
 /** A site's score for a day, with the hour that earned it. */
 export function SiteCard({ outlook, score }: SiteDay): ReactElement {
   const { t } = useTranslation("activity");
-  const { site, ahead } = outlook;
+  const { site } = outlook;
   const hour = tellingHour(outlook, score);
-  const [now] = ahead;
-  // A good afternoon must not hide a hazard this minute.
-  const hidesHazard = now?.unsafe && now.conditions.day === score.day && now !== hour;
   return (
     <SiteLink site={site} day={score.day} rating={score.isOver ? undefined : score}>
       {hour ? (
@@ -89,11 +105,7 @@ export function SiteCard({ outlook, score }: SiteDay): ReactElement {
       ) : (
         <AppText tone="quiet">{t(score.isOver ? "sites.over" : "sites.noForecast")}</AppText>
       )}
-      {hidesHazard && (
-        <AppText weight="semibold" tone="danger">
-          {t("sites.hazardNow", { hazard: reasonTexts(outlook, now)[0] ?? "" })}
-        </AppText>
-      )}
+      {!hour?.unsafe && <HazardLines outlook={outlook} day={score.day} />}
       {site.activity === "dive" && <DiveVisibility outlook={outlook} score={score} />}
     </SiteLink>
   );

@@ -5,6 +5,7 @@ import Svg from "react-native-svg";
 
 import { hoursOn } from "@packages/domain/outlook/dayPicks";
 import type { GradedHour, Outlook } from "@packages/domain/outlook/outlook";
+import { visibilityOf } from "@packages/domain/verdict/rules/dive";
 import {
   compassText,
   heightText,
@@ -12,6 +13,7 @@ import {
   periodText,
   skyText,
   tempText,
+  visibilityText,
   windSpeedText,
 } from "@packages/i18n/wording/measures";
 import { clockText } from "@packages/i18n/wording/times";
@@ -56,7 +58,13 @@ function HourRow({ outlook, hour }: { outlook: Outlook; hour: GradedHour }): Rea
     ifKnown(readings.swellPeriodS, periodText),
     ifKnown(readings.swellDirDeg, compassText),
   ];
-  const waves = [waveText(readings, outlook.site, units), swell.join(" ").trim() || null];
+  const underWaves =
+    outlook.site.activity === "dive"
+      ? ifKnown(visibilityOf(hour.conditions), (range) =>
+          t("hourly.visibility", { range: visibilityText(range, units) }),
+        )
+      : swell.join(" ").trim() || null;
+  const waves = [waveText(readings, outlook.site, units), underWaves];
   const wind = [
     ifKnown(readings.windSpeedKmh, (kmh) => windSpeedText(kmh, units)),
     ifKnown(readings.windDirDeg, compassText),

@@ -20,6 +20,7 @@ function coastAt({ searchParams }) {
     distanceKm: lat < 34 ? 0.1 : 12,
     meanHighWaterM: 1.43,
     meanLowWaterM: 0.27,
+    tideAtPoint: lat < 34 ? { meanHighWaterM: 1.43, meanLowWaterM: 0.27 } : null,
   };
 }
 
@@ -43,6 +44,12 @@ test("every error is shown at once, and goes when it is put right", async () => 
   expect(screen.queryAllByRole("alert")).toEqual([]);
   await press("Save");
   expect(await screen.findByRole("button", { name: "Edit the COVE" })).toBeOnTheScreen();
+});
+
+test("a pin with no salt water near it is told so before it is saved", async () => {
+  await openForm();
+  await fill({ Latitude: "34.1", Longitude: "-118" });
+  expect(await screen.findByText(/move pin offshore/)).toBeOnTheScreen();
 });
 
 test("the facing follows the pin until the user types one", async () => {

@@ -8,6 +8,7 @@ import { parseTypedNumber } from "@packages/domain/units/parseNumber";
 
 import { useProfile } from "../../repositories/profileStore";
 import { Button } from "../common/Button";
+import { Notice } from "../common/Notice";
 import { SIGNED_KEYPAD } from "../common/TextField";
 import { PlacePicker } from "../place/PlacePicker";
 import { SpotTextField } from "./SpotTextField";
@@ -16,7 +17,7 @@ import type { SpotForm } from "./useSpotForm";
 
 /** The pin, and the two fields that the coast at the pin helps to fill. */
 export function SpotShoreFields({ form }: { form: SpotForm }): ReactElement {
-  const { t } = useTranslation("spots");
+  const { t } = useTranslation(["spots", "verdict"]);
   const { homeLat, homeLon } = useProfile();
   const { control, getValues, setValue } = form;
   const lat = useController({ control, name: "lat" });
@@ -53,6 +54,7 @@ export function SpotShoreFields({ form }: { form: SpotForm }): ReactElement {
         start={{ lat: homeLat, lon: homeLon }}
         facingDeg={parseTypedNumber(facing, "°")}
       />
+      {guide.isInland && <Notice message={t("verdict:noTide")} />}
       <SpotTextField
         form={form}
         name="facing"

@@ -19,6 +19,7 @@ type ShoreGuide = {
   /** Why there is no suggestion for a pin. */
   facingNote: string | null;
   tideNote: string | null;
+  isInland: boolean;
 };
 
 function useCoastAt(pin: Position | null): { coast: Coast | undefined; failed: boolean } {
@@ -45,13 +46,14 @@ export function useShoreGuide(pin: Position | null): ShoreGuide {
   const { coast, failed } = useCoastAt(pin);
   if (!coast) {
     const facingNote = pin && t(failed ? "facing.unknown" : "facing.looking");
-    return { facingDeg: null, facingNote, tideNote: null };
+    return { facingDeg: null, facingNote, tideNote: null, isInland: false };
   }
   const { distanceKm, tideAtPoint: tide } = coast;
   const near = distanceKm <= SAME_SHORE_KM;
   return {
     facingDeg: near ? coast.facingDeg : null,
     facingNote: near ? null : t("facing.far", { km: Math.round(distanceKm) }),
+    isInland: tide === null,
     tideNote:
       tide &&
       t("maxTide.range", {
