@@ -9,6 +9,7 @@ import type { Settings } from "./config";
 import { createAlertJob } from "./feature/alert/alertJob";
 import { createForecaster } from "./feature/forecast/forecaster";
 import { createPredictedSea } from "./feature/forecast/predictedSea";
+import { warmUp } from "./feature/forecast/warmUp";
 import { openLandings } from "./feature/landings/landings";
 import { loadCoastline } from "./infra/coast/loadCoastline";
 import { clockAt, type Now } from "./lib/clock";
@@ -75,10 +76,15 @@ export async function startServer(
   });
   keeper.start();
   alertJob.start();
+  const warming = new AbortController();
+  // Once real forecasts are asked for, it would only be in their way.
+  server.on("request", ({ url: path }) => path?.startsWith("/forecast") && warming.abort());
+  warmUp(forecaster, coastline, warming.signal).catch((error) => log.error(describeError(error)));
 
   return {
     url,
     async stop() {
+      warming.abort();
       await Promise.all([close(server), alertJob.stop(), keeper.stop()]);
       await store.close();
     },
