@@ -78,7 +78,11 @@ export async function startServer(
   alertJob.start();
   const warming = new AbortController();
   // Once real forecasts are asked for, it would only be in their way.
-  server.on("request", ({ url: path }) => path?.startsWith("/forecast") && warming.abort());
+  server.on("request", function endWarmUp({ url: path }) {
+    if (!path?.startsWith("/forecast")) return;
+    warming.abort();
+    server.off("request", endWarmUp);
+  });
   warmUp(forecaster, coastline, warming.signal).catch((error) => log.error(describeError(error)));
 
   return {

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { distanceKm, type Position } from "../geo/position";
+import { clamp } from "../number/clamp";
 import regionRows from "./regions.json";
 
 const regionSchema = z.object({
@@ -26,8 +27,8 @@ export function regionById(id: string): Region | null {
 export function distanceToRegionKm(point: Position, region: Region): number {
   const [south, west, north, east] = region.bbox;
   return distanceKm(point, {
-    lat: Math.min(north, Math.max(south, point.lat)),
-    lon: Math.min(east, Math.max(west, point.lon)),
+    lat: clamp(point.lat, south, north),
+    lon: clamp(point.lon, west, east),
   });
 }
 

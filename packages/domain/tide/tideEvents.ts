@@ -18,7 +18,6 @@ export function tideEventsOf({ spotId, startMs, levelsM }: Run): TideEvent[] {
     spotId,
     time: isoTime(startMs + Math.round(hour * 60) * MINUTE_MS),
     type,
-    // Adding zero turns -0 into 0.
     heightM: roundTo(heightM, 2),
   }));
 }

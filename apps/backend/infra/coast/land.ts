@@ -4,6 +4,7 @@ import {
   narrowingAt,
   type Position,
 } from "@packages/domain/geo/position";
+import { clamp } from "@packages/domain/number/clamp";
 
 import { between } from "./flatEarth";
 
@@ -118,5 +119,5 @@ function footOn({ from, to }: Edge, point: Position): Position {
   const [north, east] = [to.lat - from.lat, to.lon - from.lon];
   const along = (point.lat - from.lat) * north + (point.lon - from.lon) * east * squeeze;
   const share = along / (north ** 2 + east ** 2 * squeeze) || 0;
-  return between(from, to, Math.min(1, Math.max(0, share)));
+  return between(from, to, clamp(share, 0, 1));
 }

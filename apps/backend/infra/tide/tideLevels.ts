@@ -1,5 +1,6 @@
 import { createTidePredictor } from "@neaps/tide-predictor";
 
+import { clamp } from "@packages/domain/number/clamp";
 import { findTideTurns, levelBetweenHours, type SeriesTurn } from "@packages/domain/tide/tideTurns";
 import { HOUR_MS } from "@packages/domain/time/durations";
 import { roundTo } from "@packages/domain/units/units";
@@ -81,7 +82,7 @@ function applyOffsets(levelsM: readonly number[], offsets: Offsets): number[] {
       const elapsed = shareOf(moved.length, from.movedHour, to.movedHour);
       const eased = elapsed ** 2 * (3 - 2 * elapsed);
       const hour = moved.length - from.delayHours - eased * (to.delayHours - from.delayHours);
-      const levelM = levelBetweenHours(levelsM, Math.min(to.hour, Math.max(from.hour, hour)));
+      const levelM = levelBetweenHours(levelsM, clamp(hour, from.hour, to.hour));
       const risen = shareOf(levelM, from.heightM, to.heightM);
       moved.push(levelM + from.liftM + risen * (to.liftM - from.liftM));
     }
@@ -90,5 +91,5 @@ function applyOffsets(levelsM: readonly number[], offsets: Offsets): number[] {
 }
 
 function shareOf(value: number, from: number, to: number): number {
-  return Math.min(1, Math.max(0, (value - from) / (to - from) || 0));
+  return clamp((value - from) / (to - from) || 0, 0, 1);
 }

@@ -1,5 +1,6 @@
 import type { WeatherReadings } from "@packages/domain/forecast/forecast";
 import { RADIANS_PER_DEGREE, turnBetween } from "@packages/domain/geo/angles";
+import { clamp } from "@packages/domain/number/clamp";
 import { hazardLimits } from "@packages/domain/verdict/rateHour";
 
 import type { BuoyReadings } from "../../../infra/buoy/readBuoyTable";
@@ -16,10 +17,6 @@ const FADES_OVER_HOURS = 6;
 const WATER_FILLS_HOURS = 24;
 const UNSAFE_WAVES_M = hazardLimits("waves");
 const UNSAFE_WINDS_KMH = hazardLimits("wind");
-
-function clamp(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
-}
 
 function difference(measured: number, modelled: number | null | undefined): number {
   return measured - (modelled ?? measured);

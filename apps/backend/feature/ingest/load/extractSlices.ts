@@ -1,4 +1,5 @@
 import { groupBy } from "@packages/domain/list/groupBy";
+import { clamp } from "@packages/domain/number/clamp";
 import { isoTime } from "@packages/domain/time/durations";
 
 import type { GribField } from "../../../infra/grib/gribField";
@@ -31,7 +32,7 @@ function decode({ field, meaning: { quantity, factor = 1, offset = 0 } }: Wanted
       const found = `${quantity} for ${isoTime(endMs)} reads ${Number(value.toPrecision(4))}`;
       throw new Error(`damaged data: ${found}, outside ${min} to ${max}`);
     }
-    return Math.min(max, Math.max(min, value));
+    return clamp(value, min, max);
   });
   return { quantity, centre, runAtMs, startMs, endMs, grid, ...packValues(values) };
 }

@@ -47,25 +47,22 @@ export function* buildTracks(slices: Slice[]): Generator<Track> {
   }
 }
 
-function runOf(unsorted: Track[]): ModelRun[] {
+function runOf(unsorted: [Track, ...Track[]]): ModelRun {
   const cellSize = ({ kept: { grid } }: Track): number => Math.abs(grid.latStep * grid.lonStep);
   const tracks = unsorted.toSorted((a, b) => cellSize(a) - cellSize(b));
-  const [first] = tracks;
-  if (!first) return [];
+  const [first] = unsorted;
   const endsMs = [...new Set(tracks.flatMap(({ history }) => [...history.endsMs]))];
   const hours =
     endsMs.length === 1
       ? endsMs.map((endMs) => endMs / HOUR_MS)
       : tracks.flatMap(({ mixes }) => [...mixes.keys()]);
-  return [
-    {
-      runAtMs: first.runAtMs,
-      centre: first.centre,
-      firstHour: hours.reduce((a, b) => Math.min(a, b), Number.POSITIVE_INFINITY),
-      lastHour: hours.reduce((a, b) => Math.max(a, b), Number.NEGATIVE_INFINITY),
-      tracks: groupBy(tracks, ({ quantity }) => quantity),
-    },
-  ];
+  return {
+    runAtMs: first.runAtMs,
+    centre: first.centre,
+    firstHour: hours.reduce((a, b) => Math.min(a, b), Number.POSITIVE_INFINITY),
+    lastHour: hours.reduce((a, b) => Math.max(a, b), Number.NEGATIVE_INFINITY),
+    tracks: groupBy(tracks, ({ quantity }) => quantity),
+  };
 }
 
 export function assembleRuns(tracks: Track[]): ModelRuns {
@@ -74,7 +71,7 @@ export function assembleRuns(tracks: Track[]): ModelRuns {
   const byRun = groupBy(readings, ({ runAtMs, centre }) => `${runAtMs} ${centre}`);
   return {
     newestFirst: [...byRun.values()]
-      .flatMap(runOf)
+      .map(runOf)
       .sort((a, b) => b.runAtMs - a.runAtMs || a.centre - b.centre),
     landMasks: new Map(masks.map(({ kept, history }) => [kept.key, history])),
   };

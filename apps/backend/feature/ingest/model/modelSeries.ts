@@ -58,13 +58,13 @@ function runsBehind(hour: number, sources: Source[]): ModelRun[] {
     (reading) =>
       sources.find(({ series, first }) => isKnown(at(series[reading], hour - first))) ?? [],
   );
+  if (behind.length > 0) {
+    return sources.filter((source) => behind.includes(source)).map(({ run }) => run);
+  }
   const newest = sources.find(({ series }) =>
     READINGS.some((reading) => series[reading].some(isKnown)),
   );
-  const used = sources.filter((source) =>
-    behind.length > 0 ? behind.includes(source) : source === newest,
-  );
-  return used.map(({ run }) => run);
+  return newest ? [newest.run] : [];
 }
 
 /** Takes each reading of each hour from the newest run that has it. */

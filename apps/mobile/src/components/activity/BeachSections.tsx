@@ -28,7 +28,7 @@ export function BeachSections({ outlook, day }: SiteDayProps): ReactElement {
   const when = { day: onDay({ outlook, day }) };
   const windows = beachWindows(outlook).filter((window) => window.day === day);
   const ranking = rankBeachDays(outlook).slice(0, RANKED_DAYS);
-  const noneKey = hasGapsOn(outlook, day) ? "tooLittleData" : "beach.noWindows";
+  const hasGaps = hasGapsOn(outlook, day);
   const limit = tideLimitText(site, units);
   return (
     <>
@@ -44,7 +44,9 @@ export function BeachSections({ outlook, day }: SiteDayProps): ReactElement {
             score={score}
           />
         ))}
-        {windows.length === 0 && <EmptyRow message={t(noneKey, when)} />}
+        {windows.length === 0 && (
+          <EmptyRow message={t(hasGaps ? "tooLittleData" : "beach.noWindows", when)} />
+        )}
       </RowGroup>
       <RowGroup title={t("beach.access")} footnote={limit ?? undefined}>
         <DayTide outlook={outlook} day={day} />
@@ -69,7 +71,7 @@ export function BeachSections({ outlook, day }: SiteDayProps): ReactElement {
           />
         ))}
         {ranking.length === 0 && (
-          <EmptyRow message={t(hasGapsOn(outlook, day) ? "beach.noDaysInData" : "beach.noDays")} />
+          <EmptyRow message={t(hasGaps ? "beach.noDaysInData" : "beach.noDays")} />
         )}
       </RowGroup>
     </>

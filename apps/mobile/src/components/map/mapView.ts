@@ -1,4 +1,5 @@
 import { KM_PER_DEGREE, narrowingAt, type Position } from "@packages/domain/geo/position";
+import { clamp } from "@packages/domain/number/clamp";
 import { OUTLINE_MARGIN_KM } from "@packages/domain/region/outline";
 import type { Region } from "@packages/domain/region/region";
 
@@ -48,10 +49,6 @@ export function openingBounds(region: Region, near: Position | undefined): Bound
   if (!near) return region.bbox;
   const reach = NEIGHBOURHOOD_DEGREES;
   return [near.lat - reach, near.lon - reach, near.lat + reach, near.lon + reach];
-}
-
-function clamp(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
 }
 
 export function viewOf(plane: Plane, [south, west, north, east]: Bounds, size: Size): MapView {
