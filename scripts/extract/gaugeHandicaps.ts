@@ -5,6 +5,7 @@ import { indexPoints } from "@apps/backend/infra/coast/pointIndex";
 import type { Gauge, GaugeList } from "@apps/backend/infra/tide/gauge";
 import { turnBetween } from "@packages/domain/geo/angles";
 import { distanceKm, type Position } from "@packages/domain/geo/position";
+import { clamp } from "@packages/domain/number/clamp";
 
 import type { ShorePoint } from "./shorePoints";
 
@@ -87,5 +88,5 @@ function mufflingKm(gauge: SitedGauge, neighbour: SitedGauge): number {
 }
 
 function share(value: number): number {
-  return Math.min(1, Math.max(0, value));
+  return clamp(value, 0, 1);
 }

@@ -51,6 +51,7 @@ export type Cause =
   | "highTide"
   | "rain"
   | "lightRain"
+  | "snow"
   | "stirredByWaves"
   | "stirredByWind"
   | "runoff"

@@ -9,6 +9,10 @@ export function isLightRain(code: number | null): boolean {
   return code !== null && LIGHT_RAIN_CODES.includes(code);
 }
 
+export function isSnow(code: number | null): boolean {
+  return code !== null && ((code >= 71 && code <= 79) || code === 85 || code === 86);
+}
+
 /** More than the lightest drizzle. */
 export function mayBringThunder(code: number | null): boolean {
   return code !== null && code >= 53;
@@ -31,7 +35,7 @@ export type Sky =
 
 export function skyOf(code: number): Sky {
   if (isThunder(code)) return "thunder";
-  if ((code >= 71 && code <= 79) || code === 85 || code === 86) return "snow";
+  if (isSnow(code)) return "snow";
   if (isRain(code)) return isLightRain(code) ? "lightRain" : "rain";
   if (code >= 40) return "fog";
   if (code >= 3) return "overcast";

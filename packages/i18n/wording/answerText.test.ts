@@ -45,6 +45,12 @@ describe("a good hour", () => {
     expect(advice("dive", building)).toBe("Until 12:00, then waves stir up the water");
   });
 
+  it("calls snow snow", () => {
+    expect(advice("beach", ({ hour }) => ({ weatherCode: hour === 12 ? 73 : 0 }))).toBe(
+      "Until 12:00, then snow sets in",
+    );
+  });
+
   it("lasts all day, or in the afternoon until dusk or closing", () => {
     expect(advice("surf")).toBe("All day");
     expect(advice("surf", undefined, { time: "15:00" })).toBe("Until dusk");

@@ -1,4 +1,4 @@
-import { isLightRain, isRain } from "../../weather/weatherCode";
+import { isLightRain, isRain, isSnow } from "../../weather/weatherCode";
 import { type Requirement, ramp } from "../requirement";
 import { gentleWind, noBigWaves, noThunder } from "./hazards";
 
@@ -26,7 +26,7 @@ const dryWeather: Requirement = {
     if (hazard?.kind === "unsafe" || !isRain(weatherCode)) return hazard;
     return isLightRain(weatherCode)
       ? { kind: "spoiled", cause: "lightRain" }
-      : { kind: "pointless", cause: "rain" };
+      : { kind: "pointless", cause: isSnow(weatherCode) ? "snow" : "rain" };
   },
   shortfall: () => "rain",
 };

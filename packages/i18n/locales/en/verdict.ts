@@ -63,6 +63,7 @@ export const verdict = {
     highTide: { is: "little sand at this tide", comes: "the tide narrows the sand" },
     rain: { is: "rain", comes: "rain sets in" },
     lightRain: { is: "light rain", comes: "light rain starts" },
+    snow: { is: "snow", comes: "snow sets in" },
     stirredByWaves: { is: "waves stir up the water", comes: "waves stir up the water" },
     stirredByWind: { is: "wind stirs up the water", comes: "wind stirs up the water" },
     runoff: { is: "rain {{day}} clouds the water", comes: "rain clouds the water" },

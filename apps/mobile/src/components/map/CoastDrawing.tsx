@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo } from "react";
 import Svg, { Circle, G, Path, Rect } from "react-native-svg";
 
+import { clamp } from "@packages/domain/number/clamp";
 import { landOutlineOf } from "@packages/domain/region/outline";
 
 import { MAP_TEST_IDS } from "../../testing/mapTestIds";
@@ -55,9 +56,9 @@ export function CoastDrawing({
   /** A box about the region's middle, cut just outside the screen so that it stays cheap to draw. */
   function boxPath(half: Point): string {
     const x = (side: number): number =>
-      Math.min(size.width + 2, Math.max(-2, origin.x + side * half.x * view.scale));
+      clamp(origin.x + side * half.x * view.scale, -2, size.width + 2);
     const y = (side: number): number =>
-      Math.min(size.height + 2, Math.max(-2, origin.y + side * half.y * view.scale));
+      clamp(origin.y + side * half.y * view.scale, -2, size.height + 2);
     return `M${x(-1)} ${y(-1)}H${x(1)}V${y(1)}H${x(-1)}Z`;
   }
 

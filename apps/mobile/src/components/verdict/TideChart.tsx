@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Svg, { Circle, G, Line, Path, Rect, Text as SvgText } from "react-native-svg";
 
+import { clamp } from "@packages/domain/number/clamp";
 import type { Outlook } from "@packages/domain/outlook/outlook";
 import type { Span } from "@packages/domain/outlook/timeline";
 import { heightText } from "@packages/i18n/wording/measures";
@@ -38,7 +39,7 @@ export function TideChart({ outlook, span }: { outlook: Outlook; span: Span }): 
   const labelled = layout.turns
     .map((point) => ({
       ...point,
-      labelX: Math.max(LABEL_WIDTH / 2, Math.min(width - LABEL_WIDTH / 2, point.x)),
+      labelX: clamp(point.x, LABEL_WIDTH / 2, width - LABEL_WIDTH / 2),
     }))
     // Of a double high water's two labels there is room for only the first.
     .map((point, index, all) => {

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Line, Path, Text as SvgText } from "react-native-svg";
 
+import { clamp } from "@packages/domain/number/clamp";
 import type { GradedHour } from "@packages/domain/outlook/outlook";
 import type { Site } from "@packages/domain/spot/site";
 import { capitalised } from "@packages/i18n/wording/words";
@@ -84,7 +85,7 @@ export function HourChart({ series, site, hours, hour, width }: HourChartProps):
         {point && <Circle cx={point.x} cy={point.y} r={4} fill={palette.accent} />}
         {peak && (
           <SvgText
-            x={Math.max(HALF_LABEL, Math.min(width - HALF_LABEL, peak.x))}
+            x={clamp(peak.x, HALF_LABEL, width - HALF_LABEL)}
             y={peak.y - 6}
             textAnchor="middle"
             fontSize={12}

@@ -1,4 +1,5 @@
 import { RADIANS_PER_DEGREE } from "@packages/domain/geo/angles";
+import { clamp } from "@packages/domain/number/clamp";
 import type { GradedHour } from "@packages/domain/outlook/outlook";
 
 import { isMarked } from "../../verdict/HourAxis";
@@ -34,7 +35,7 @@ export function slotMiddle(index: number, count: number, width: number): number 
 }
 
 export function slotAt(x: number, count: number, width: number): number {
-  return Math.max(0, Math.min(count - 1, Math.floor((count * x) / width)));
+  return clamp(Math.floor((count * x) / width), 0, count - 1);
 }
 
 function at({ x, y }: Point): string {
