@@ -1,8 +1,9 @@
 import { isRunStale } from "../forecast/freshness";
+import { beachWindows } from "../outlook/beachWindows";
 import { hasGapsOn, usableHoursOn } from "../outlook/dayPicks";
 import { dayScores } from "../outlook/dayScores";
 import { type GradedHour, isChecked, type Outlook } from "../outlook/outlook";
-import { beachWindows, type HourWindow } from "../outlook/windows";
+import type { HourWindow } from "../outlook/windows";
 import type { Site } from "../spot/site";
 import { DAY_MS } from "../time/durations";
 import { isWorthGoing, meritOf } from "../verdict/grade";
@@ -57,8 +58,8 @@ function findVisibility(outlook: Outlook, { visMinM }: AlertPrefs): News | null 
 function findBeachWindow(outlook: Outlook): News | null {
   const tomorrow = outlook.timeline.clock.dayOf(outlook.nowMs) + 1;
   const window = beachWindows(outlook).find(
-    ({ day, verdict }) => day === tomorrow && verdict === "good",
-  );
+    ({ day, goodPart }) => day === tomorrow && goodPart,
+  )?.goodPart;
   return window ? { kind: "beach", window } : null;
 }
 

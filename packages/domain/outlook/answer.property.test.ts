@@ -12,6 +12,8 @@ import {
 import { HOUR_MS, MINUTE_MS } from "../time/durations";
 import { isWorthGoing } from "../verdict/grade";
 import { answerFor, improvesAt } from "./answer";
+import { beachWindows } from "./beachWindows";
+import { dayScores } from "./dayScores";
 import { outlookFor } from "./outlook";
 import { isFleeting } from "./windows";
 
@@ -76,6 +78,17 @@ it("returns at the first good hour of any site, or else the first marginal one",
     const later = usable.filter((hour) => hour.ms > answer.hour.ms);
     const first = (grade) => earliest(later.filter(({ verdict }) => verdict === grade));
     expect(improvesAt(answer)).toBe(first("good") ?? first("marginal"));
+  });
+});
+
+it("gives a beach no window that is graded above its day", () => {
+  forAnyAnswer(({ answer: { outlook } }) => {
+    if (outlook.site.activity !== "beach") return;
+    for (const { day, verdict } of dayScores(outlook).slice(1)) {
+      for (const { score } of beachWindows(outlook).filter((window) => window.day === day)) {
+        expect(score >= 70 ? ["good"] : ["good", "marginal"]).toContain(verdict);
+      }
+    }
   });
 });
 

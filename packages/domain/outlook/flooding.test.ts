@@ -10,10 +10,11 @@ import {
 } from "../forecast/test/sampleForecast";
 import { MINUTE_MS } from "../time/durations";
 import { answerFor, improvesAt } from "./answer";
+import { beachWindows } from "./beachWindows";
 import { dayScores } from "./dayScores";
 import { outlookFor } from "./outlook";
 import { seaLevelAt } from "./seaLevel";
-import { beachWindows, goodWindows } from "./windows";
+import { goodWindows } from "./windows";
 
 function beachAt(nowMs, lowHour, maxTideM) {
   const forecast = sampleForecast(({ day, hour }) => ({
@@ -68,6 +69,10 @@ test("a few minutes of sand are no return time, and no second hour of a day's sc
   expect(improvesAt(answerFor([beachTomorrow(8.75)]))).toBe(Date.parse("2025-06-11T08:00-07:00"));
   expect(dayScores(beachTomorrow(9.05))[1].verdict).toBe("poor");
   expect(dayScores(beachTomorrow(9.75))[1].verdict).toBe("good");
+});
+
+test("nor are they the second hour of a window", () => {
+  expect(beachWindows(beachTomorrow(9.05))).toEqual([]);
 });
 
 test("a beach's last full hour is the day's score when the next one is cut short", () => {

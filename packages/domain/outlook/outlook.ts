@@ -78,7 +78,7 @@ export function reasonsAt(site: Site, hour: GradedHour): Reason[] {
   return reasonsFor(site.activity, hour.conditions, site);
 }
 
-/** An hour whose hazards could not all be checked is graded, but never suggested. */
+/** An hour whose hazards could not all be checked is graded, but gets no dive tip or visibility alert. */
 export function isChecked({ site }: Outlook, hour: GradedHour): boolean {
   return reasonsAt(site, hour).every(({ standing }) => standing !== "unchecked");
 }

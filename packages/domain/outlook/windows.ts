@@ -1,20 +1,15 @@
 import { HOUR_MS, startOfHour } from "../time/durations";
-import { type Grade, gradeOf, isWorthGoing } from "../verdict/grade";
 import type { GradedHour, Outlook } from "./outlook";
 import { floodsAt } from "./seaLevel";
-import type { Span, TideTurn } from "./timeline";
+import type { Span } from "./timeline";
 
 /** A run of hours: 10, 11, 12 and 13 make 10:00–14:00. */
 export type HourWindow = Span & {
   /** The local day that it begins in. */
   day: number;
   hours: GradedHour[];
-  /** The hours' average. */
   score: number;
-  verdict: Grade;
 };
-
-export type BeachWindow = HourWindow & { low: TideTurn };
 
 /** When the tide next covers a beach within this hour. A high water may do so and be gone by its end. */
 export function floodIn({ site, timeline, nowMs }: Outlook, { ms }: GradedHour): number | null {
@@ -32,7 +27,8 @@ export function isFleeting(outlook: Outlook, hour: GradedHour): boolean {
   return endOfUse(outlook, hour) < hour.ms + HOUR_MS / 2;
 }
 
-function runsOf(
+/** The unbroken runs of usable hours that belong. A flood ends a run. */
+export function runsOf(
   outlook: Outlook,
   hours: readonly GradedHour[],
   belongs: (hour: GradedHour) => boolean,
@@ -51,21 +47,15 @@ function runsOf(
   return runs;
 }
 
-function windowOf(outlook: Outlook, hours: GradedHour[]): HourWindow | null {
+/** Scored by its hours' average. */
+export function windowOf(outlook: Outlook, hours: GradedHour[]): HourWindow | null {
   const first = hours[0];
   const last = hours.at(-1);
   if (!first || !last) return null;
   const total = hours.reduce((sum, { value }) => sum + (value ?? 0), 0);
   const score = Math.round(total / hours.length);
   const endMs = endOfUse(outlook, last);
-  return {
-    startMs: first.ms,
-    endMs,
-    day: first.conditions.day,
-    hours,
-    score,
-    verdict: gradeOf(score),
-  };
+  return { startMs: first.ms, endMs, day: first.conditions.day, hours, score };
 }
 
 type UnsafeSpan = Span & { first: GradedHour };
@@ -82,44 +72,12 @@ export function unsafeSpans(hours: readonly GradedHour[]): UnsafeSpan[] {
   return spans;
 }
 
-/** The runs of good, usable hours from now on. */
-export function goodWindows(outlook: Outlook): HourWindow[] {
-  return runsOf(outlook, outlook.ahead, ({ verdict }) => verdict === "good").flatMap(
+/** The runs of good, usable hours among these, or from now on. */
+export function goodWindows(
+  outlook: Outlook,
+  hours: readonly GradedHour[] = outlook.ahead,
+): HourWindow[] {
+  return runsOf(outlook, hours, ({ verdict }) => verdict === "good").flatMap(
     (run) => windowOf(outlook, run) ?? [],
   );
-}
-
-/** Runs of two or more hours on the sand that hold or touch a low tide, less the hours gone by. */
-export function beachWindows(outlook: Outlook): BeachWindow[] {
-  return runsOf(outlook, outlook.hours, isWorthGoing).flatMap((run) => {
-    const low = outlook.timeline.tides.find(
-      ({ type, ms }) =>
-        type === "low" &&
-        run.some((hour) => ms >= hour.ms - HOUR_MS && ms <= hour.ms + 2 * HOUR_MS),
-    );
-    const left = windowOf(
-      outlook,
-      run.filter(({ ms }) => ms + HOUR_MS > outlook.nowMs),
-    );
-    return run.length >= 2 && low && left ? { ...left, low } : [];
-  });
-}
-
-export type BeachDay = { day: number; windows: BeachWindow[]; hourCount: number; score: number };
-
-/** The days that have a window, best first: by window hours × their average score. */
-export function rankBeachDays(outlook: Outlook): BeachDay[] {
-  const windows = beachWindows(outlook);
-  return [...new Set(windows.map(({ day }) => day))]
-    .map((day) => {
-      const ofDay = windows.filter((window) => window.day === day);
-      const hours = ofDay.flatMap((window) => window.hours);
-      const score = windowOf(outlook, hours)?.score ?? 0;
-      return { day, windows: ofDay, hourCount: hours.length, score };
-    })
-    .sort(compareBeachDays);
-}
-
-function compareBeachDays(a: BeachDay, b: BeachDay): number {
-  return b.hourCount * b.score - a.hourCount * a.score || a.day - b.day;
 }

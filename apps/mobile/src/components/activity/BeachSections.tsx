@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { accessSpans } from "@packages/domain/outlook/accessSpans";
+import { beachWindows, rankBeachDays } from "@packages/domain/outlook/beachWindows";
 import { hasGapsOn } from "@packages/domain/outlook/dayPicks";
-import { beachWindows, rankBeachDays } from "@packages/domain/outlook/windows";
 import { tideLimitText } from "@packages/i18n/wording/factorText";
 import { heightText } from "@packages/i18n/wording/measures";
 import { clockText, spanText } from "@packages/i18n/wording/times";
