@@ -26,8 +26,9 @@ export const lacksPermission = createObservable(false);
 let lastTurn: Promise<unknown> = Promise.resolve();
 let waitingSync: Promise<void> | null = null;
 let isAsking = false;
-/** A change may reach the server though its reply is lost, so what it holds is then in doubt. */
-let isInDoubt = false;
+
+/** A request may reach the server though its reply is lost, or the app is closed before it comes. */
+const IN_DOUBT = { acceptedPrefs: "" };
 
 /** One exchange at a time, so that an older state never lands on top of a newer one. */
 function inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
@@ -47,13 +48,13 @@ async function sendSettings(identity: Identity, settings: AlertSettings | null):
   };
   const acceptedPrefs = JSON.stringify(json);
   const state = alertStore.read();
-  if (!isInDoubt && !state.unconfirmed && state.acceptedPrefs === acceptedPrefs) return;
+  if (!state.unconfirmed && state.acceptedPrefs === acceptedPrefs) return;
 
+  await saveAlertState(IN_DOUBT);
   const signed = signedBy(identity);
   if (json) await askServer((api) => api.alerts.$put({ json }, signed), alertPrefsSchema);
   else await askServer((api) => api.alerts.$delete({}, signed), z.void());
   await saveAlertState({ settings, acceptedPrefs, unconfirmed: false });
-  isInDoubt = false;
 }
 
 /** The sandbox purchase is made on the device, so the device tells the server of it. */
@@ -112,9 +113,12 @@ export function syncAlerts(): Promise<void> {
 export function changeAlerts(change: SettingsChange): Promise<void> {
   const changed = (): AlertSettings | null => change(alertStore.read().settings);
   return inTurn(async () => {
-    isInDoubt = true;
     try {
-      await whenLinked(push.getToken, (identity) => sendSettings(identity, changed()));
+      await whenLinked(push.getToken, async (identity) => {
+        // What the user asks for is sent even if it seems to be there already.
+        await saveAlertState(IN_DOUBT);
+        await sendSettings(identity, changed());
+      });
       void syncAlerts();
     } catch (error) {
       const isSlow = error instanceof ServerTrouble && error.kind === "timeout";

@@ -1,6 +1,9 @@
 import { focusManager } from "@tanstack/react-query";
 import { z } from "zod";
 
+import { HOUR_MS } from "@packages/domain/time/durations";
+import { translator } from "@packages/i18n/translator";
+import { ageText } from "@packages/i18n/wording/times";
 import { type SentPush, waitingPushesSchema } from "@packages/types/alert";
 
 import { askServer } from "../api/askServer";
@@ -13,6 +16,14 @@ import { isStranger, unlink } from "./serverLink";
 /** The server checks a device as soon as its settings arrive. */
 const AFTER_SAVE_MS = 3000;
 
+/** The system dates a notification from when it is shown, which can be a day after its forecast. */
+function withAge(push: SentPush): SentPush {
+  const sentMs = Date.parse(push.sentAt);
+  if (Date.now() - sentMs < HOUR_MS) return push;
+  const sent = translator.t("alerts:sent", { age: ageText(sentMs, Date.now()) });
+  return { ...push, body: `${sent}\n${push.body}` };
+}
+
 /** A push leaves the server only once it is shown, so a lost reply loses nothing. */
 async function collect(listener: (push: SentPush) => Promise<void>): Promise<void> {
   const { install, settings } = alertStore.read();
@@ -20,7 +31,7 @@ async function collect(listener: (push: SentPush) => Promise<void>): Promise<voi
   const signed = signedBy(await loadIdentity());
   const { pushes } = await askServer((api) => api.pushes.$get({}, signed), waitingPushesSchema);
   for (const push of pushes) {
-    await listener(push);
+    await listener(withAge(push));
     const param = { id: String(push.id) };
     await askServer((api) => api.pushes[":id"].$delete({ param }, signed), z.void());
   }

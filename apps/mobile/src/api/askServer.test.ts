@@ -45,3 +45,13 @@ test.each(["before", "after"])(
     expect(settled).toHaveBeenCalledWith(expect.objectContaining({ kind: "timeout" }));
   },
 );
+
+test("a body that the time limit cuts short is a timeout too", async () => {
+  jest.useFakeTimers();
+  const asking = askWith((_, { signal }) => {
+    const text = () => new Promise((end) => signal.addEventListener("abort", () => end('{"fac')));
+    return Object.assign(new Response(""), { text });
+  }).catch((trouble) => trouble);
+  await jest.advanceTimersByTimeAsync(10_000);
+  expect(await asking).toMatchObject({ kind: "timeout" });
+});

@@ -32,7 +32,10 @@ async function receive(call: Call): Promise<{ reply: Reply; text: string }> {
   const timer = setTimeout(() => deadline.abort(), TIMEOUT_MS);
   try {
     const reply = await call(hc<Api>(serverAddress(), { init: { signal: deadline.signal } }));
-    return { reply, text: await reply.text() };
+    const text = await reply.text();
+    // On Android, an aborted read ends well, with the part that had come.
+    if (deadline.signal.aborted) throw new Error("The reply was cut short.");
+    return { reply, text };
   } catch {
     throw new ServerTrouble(deadline.signal.aborted ? "timeout" : "offline");
   } finally {

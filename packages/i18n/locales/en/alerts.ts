@@ -20,6 +20,7 @@ export const alerts = {
     raise: "Raise the visibility minimum",
   },
   beach: { label: "Beach window alert", detail: "When tomorrow has a good window" },
+  sent: "Sent {{age}}.",
   quietHours:
     "Each alert comes at most once a day for a spot. Alerts wait between {{from}} and {{until}}.",
   digest: {

@@ -134,8 +134,10 @@ test("a change whose reply was lost is undone on the server too", async () => {
   await press("switch", "Morning digest");
   await screen.findByText(/Nothing was changed/);
   expect(server.held.prefs.digest).toBe(true);
+  // On disk, so that it outlasts the app.
+  expect((await savedData("alerts")).acceptedPrefs).toBe("");
   fakeServer(server.routes);
-  await returnToApp();
+  await relaunchApp();
   await serverHolds({ digest: false });
 });
 
@@ -233,6 +235,14 @@ test("Settings deletes the alert data and turns the alerts off", async () => {
   await screen.findByText("Alert data deleted.");
   expect(server.held.prefs).toBeNull();
   expect((await savedData("alerts")).settings).toBeNull();
+});
+
+test("a push that waited on the server says how long", async () => {
+  await openWithSwellOn();
+  const push = { id: 1, kind: "swell", activity: "surf", title: "Swell alert", body: "Reef." };
+  server.held.pushes = [{ ...push, sentAt: "2025-06-09T19:00:00Z" }];
+  await returnToApp();
+  await waitFor(() => expect(phone.shown[0].content.body).toBe("Sent 20 h ago.\nReef."));
 });
 
 test("a push is shown once, and a tap opens its activity, even from a closed app", async () => {
