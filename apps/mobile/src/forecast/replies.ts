@@ -2,7 +2,7 @@ import type { Coast, Forecast } from "@packages/domain/forecast/forecast";
 import type { Position } from "@packages/domain/geo/position";
 import type { Profile } from "@packages/domain/profile/profile";
 import { HOME_COAST_ID } from "@packages/domain/spot/site";
-import { MINUTE_MS } from "@packages/domain/time/durations";
+import { DAY_MS, MINUTE_MS } from "@packages/domain/time/durations";
 import { roundTo } from "@packages/domain/units/units";
 import { translator } from "@packages/i18n/translator";
 import { coastSchema, forecastSchema } from "@packages/types/forecast";
@@ -12,6 +12,8 @@ import type { KeptReply } from "./keptReply";
 import { packedForecast } from "./packedForecast";
 
 const ASK_AGAIN_AFTER_MS = 30 * MINUTE_MS;
+/** The coast changes only when the server's data is corrected. */
+const COAST_LASTS_MS = 7 * DAY_MS;
 
 export type Pin = Position & { id: string };
 
@@ -25,7 +27,7 @@ export function coastReply({ homeLat, homeLon }: Profile): KeptReply<Coast> {
   return {
     key: `coast/${query.lat},${query.lon}`,
     request: () => askServer((api) => api.coast.$get({ query }), coastSchema),
-    isDue: () => false,
+    isDue: ({ fetchedAtMs }, nowMs) => Math.abs(nowMs - fetchedAtMs) >= COAST_LASTS_MS,
     storedAs: coastSchema,
   };
 }

@@ -52,6 +52,21 @@ test("a granted location becomes a rough home, with that region's units", async 
   });
 });
 
+test("a fix that comes late does not replace a home set by hand", async () => {
+  let giveFix = null;
+  Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+  Location.getCurrentPositionAsync.mockReturnValue(
+    new Promise((resolve) => {
+      giveFix = resolve;
+    }),
+  );
+  await renderApp({ profile: null });
+  for (const step of ["Get started", "Use my location", "Set manually"]) await press(step);
+  await fill({ Latitude: "38.7", Longitude: "-9.4" });
+  await act(async () => giveFix({ coords: { latitude: 37.77, longitude: -122.42 } }));
+  expect(screen.getByLabelText("Latitude")).toHaveDisplayValue("38.7");
+});
+
 test("a denied location leads to the manual path", async () => {
   await locate(false);
   expect(await screen.findByText(/Location is off/)).toBeOnTheScreen();

@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import {
@@ -43,10 +43,12 @@ export function useHomeDraft(saved?: Home): HomeDraft {
     locationSource: saved?.locationSource ?? "manual",
   });
   const [errorsShown, setErrorsShown] = useState(false);
+  // A fix can take many seconds, and must not replace a home that was set by hand meanwhile.
+  const wantsFix = useRef(false);
   const location = useMutation({
     mutationFn: approximateLocation,
     onSuccess(found) {
-      if (typeof found === "string") return;
+      if (typeof found === "string" || !wantsFix.current) return;
       setEntry({ typed: typedPosition(found, LOCATED_DECIMALS), locationSource: "gps" });
     },
   });
@@ -58,7 +60,10 @@ export function useHomeDraft(saved?: Home): HomeDraft {
 
   return {
     typed,
-    setTyped: (text) => setEntry({ typed: text, locationSource: "manual" }),
+    setTyped(text) {
+      wantsFix.current = false;
+      setEntry({ typed: text, locationSource: "manual" });
+    },
     home: pin &&
       region && { homeLat: pin.lat, homeLon: pin.lon, regionId: region.id, locationSource },
     outside: pin !== null && region === null,
@@ -69,7 +74,10 @@ export function useHomeDraft(saved?: Home): HomeDraft {
       lon: problems.lon && t(`problem.lon.${problems.lon}`),
     },
     showErrors: () => setErrorsShown(true),
-    locate: location.mutateAsync,
+    locate() {
+      wantsFix.current = true;
+      return location.mutateAsync();
+    },
     locating: location.isPending,
     locationFailure: typeof location.data === "string" ? location.data : null,
   };
