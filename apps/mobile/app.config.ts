@@ -3,6 +3,7 @@ import type { ExpoConfig } from "expo/config";
 import { version } from "./package.json";
 
 const APP_ID = process.env.APP_ID || "app.oceanconditions.mobile";
+const ICON_GROUND = "#1c1917";
 const buildNumber = process.env.BUILD_NUMBER || "1";
 const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_KEY;
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
@@ -32,7 +33,7 @@ const config: ExpoConfig = {
     adaptiveIcon: {
       foregroundImage: "./assets/icon-foreground.png",
       monochromeImage: "./assets/icon-foreground.png",
-      backgroundColor: "#1c1917",
+      backgroundColor: ICON_GROUND,
     },
     blockedPermissions: [
       "android.permission.ACCESS_FINE_LOCATION",
@@ -51,6 +52,14 @@ const config: ExpoConfig = {
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,
+      },
+    ],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/icon-foreground.png",
+        imageWidth: 200,
+        backgroundColor: ICON_GROUND,
       },
     ],
     ["expo-secure-store", { configureAndroidBackup: false, faceIDPermission: false }],

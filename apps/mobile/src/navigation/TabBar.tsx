@@ -22,7 +22,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     })),
   ];
   return (
-    <View className="border-hairline border-t bg-card" style={{ paddingBottom: insets.bottom }}>
+    <View className="border-divider border-t bg-card" style={{ paddingBottom: insets.bottom }}>
       <View role="tablist" className="w-full max-w-3xl flex-row self-center">
         {tabs.map(({ name, label, icon }) => {
           const selected = state.routes[state.index]?.name === name;

@@ -19,8 +19,8 @@ const light = {
   ...grades,
   page: "#f5f5f4",
   card: "#ffffff",
-  hairline: "#e7e5e4",
-  /** The edge of a control, which needs more contrast than a hairline. */
+  divider: "#e7e5e4",
+  /** The edge of a control, which needs more contrast than a divider. */
   edge: "#8c857f",
   ink: "#1c1917",
   quiet: "#57534e",
@@ -46,7 +46,7 @@ const dark: Palette = {
   ...grades,
   page: "#1c1917",
   card: "#292524",
-  hairline: "#44403c",
+  divider: "#44403c",
   edge: "#8c857f",
   ink: "#fafaf9",
   quiet: "#d6d3d1",

@@ -46,7 +46,7 @@ const DayCell = memo(function DayCell({
       aria-checked={score && isChosen}
       aria-label={`${name}, ${rating ? ratingText(rating) : state}`}
       onPress={() => onPress(day)}
-      className={`min-w-[76px] items-center gap-1 rounded-xl border-2 px-1.5 py-2 ${isChosen ? "border-ink" : "border-hairline"} ${score ? "bg-card" : "bg-page"}`}
+      className={`min-w-[76px] items-center gap-1 rounded-xl border-2 px-1.5 py-2 ${isChosen ? "border-ink" : "border-divider"} ${score ? "bg-card" : "bg-page"}`}
     >
       <AppText weight={isChosen ? "semibold" : "regular"}>{name}</AppText>
       {rating ? (

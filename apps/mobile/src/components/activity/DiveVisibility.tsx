@@ -29,7 +29,7 @@ function RangeBar({ label, hour }: { label: string; hour: GradedHour | null }): 
       <AppText variant="caption" className="w-[30%]">
         {dotted([label, caveat])}
       </AppText>
-      <View className="h-2 flex-1 rounded-full bg-hairline">
+      <View className="h-2 flex-1 rounded-full bg-divider">
         {range && (
           <View
             className="h-2 min-w-2 rounded-full"

@@ -23,7 +23,7 @@ export function FocusPicker({ focus, outlooks, onPick }: FocusPickerProps): Reac
   const { t } = useTranslation("activity");
   const [isOpen, setIsOpen] = useState(false);
   return (
-    <View className="mt-2 gap-2 border-hairline border-t px-1 pt-3">
+    <View className="mt-2 gap-2 border-divider border-t px-1 pt-3">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <AppText role="heading" aria-level={2} variant="headline" className="max-w-full">
           {siteText(focus.site)}

@@ -11,7 +11,7 @@ type CardProps = ViewProps & {
 export function Card({ flush = false, className = "", style, ...rest }: CardProps): ReactElement {
   return (
     <View
-      className={`rounded-2xl border border-hairline bg-card ${flush ? "overflow-hidden" : "p-4"} ${className}`}
+      className={`rounded-2xl border border-divider bg-card ${flush ? "overflow-hidden" : "p-4"} ${className}`}
       style={[{ boxShadow: CARD_SHADOW }, style]}
       {...rest}
     />

@@ -92,7 +92,7 @@ export function PageFrame({
           )}
         </ScrollView>
         {footer && (
-          <View className="border-hairline border-t">
+          <View className="border-divider border-t">
             <View className={`${COLUMN} gap-2 px-4 py-3`}>{footer}</View>
           </View>
         )}

@@ -18,7 +18,7 @@ export function RowGroup({ title, footnote, children }: RowGroupProps): ReactEle
       ) : null}
       <Card flush>
         {rows.map((row, index) => (
-          <View key={row.key} className={index > 0 ? "border-hairline border-t" : ""}>
+          <View key={row.key} className={index > 0 ? "border-divider border-t" : ""}>
             {row}
           </View>
         ))}

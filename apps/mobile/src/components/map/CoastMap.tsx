@@ -42,7 +42,7 @@ export function CoastMap(props: PinMapProps): ReactElement {
           <CoastDrawing regionId={region.id} {...{ plane, view, size, pinAt, facingDeg }} />
         </View>
       </GestureDetector>
-      <View className="absolute top-2 right-2 rounded-xl border border-hairline bg-card">
+      <View className="absolute top-2 right-2 rounded-xl border border-divider bg-card">
         <IconButton label={t("zoomIn")} icon={Plus} onPress={() => zoom(ZOOM_STEP)} />
         <IconButton label={t("zoomOut")} icon={Minus} onPress={() => zoom(1 / ZOOM_STEP)} />
       </View>

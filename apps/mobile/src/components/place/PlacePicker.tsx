@@ -76,7 +76,7 @@ export function PlacePicker({
           detail={region?.name ?? t("noRegion")}
           onPress={() => setChoosing(true)}
         />
-        <View className="h-[300px] border-hairline border-t">
+        <View className="h-[300px] border-divider border-t">
           {region ? (
             <PinMap
               key={region.id}

@@ -88,7 +88,7 @@ function HourRow({ outlook, hour }: { outlook: Outlook; hour: GradedHour }): Rea
       accessible
       role="group"
       aria-label={spoken.join(". ")}
-      className={`${ROW} border-hairline border-b ${hour.usable ? "" : "bg-night"}`}
+      className={`${ROW} border-divider border-b ${hour.usable ? "" : "bg-night"}`}
     >
       {ungraded ? (
         <Lines column="time" lines={[time, ifKnown(hour.value, String)]} />

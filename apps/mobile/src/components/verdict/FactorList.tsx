@@ -18,7 +18,7 @@ const LOOKS: Record<Standing, GradeLook> = {
   unsafe: GRADE_LOOKS.unsafe,
   pointless: GRADE_LOOKS.poor,
   spoiled: GRADE_LOOKS.marginal,
-  weak: { ...GRADE_LOOKS.marginal, fill: "hairline", onFill: "ink" },
+  weak: { ...GRADE_LOOKS.marginal, fill: "divider", onFill: "ink" },
   missing: GRADE_LOOKS.unknown,
   unchecked: GRADE_LOOKS.unknown,
   met: GRADE_LOOKS.good,
@@ -32,7 +32,7 @@ function FactorRow({ row }: { row: FactorText }): ReactElement {
     <View
       accessible
       role="listitem"
-      className="flex-row items-start gap-2.5 border-t border-hairline py-2"
+      className="flex-row items-start gap-2.5 border-t border-divider py-2"
     >
       <View
         className="h-6 w-6 items-center justify-center rounded-full"
@@ -82,7 +82,7 @@ export function FactorList({
           <FactorRow key={row.factor} row={row} />
         ))}
       </View>
-      <AppText variant="caption" tone="quiet" className="border-t border-hairline pt-2">
+      <AppText variant="caption" tone="quiet" className="border-t border-divider pt-2">
         {summary}
       </AppText>
     </View>
