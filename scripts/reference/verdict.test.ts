@@ -15,7 +15,7 @@ it.each(cases)("$activity, $name", ({ activity, hour, context, score, verdict, u
     readings: { ...defaults.hour, ...hour },
     rainedAtMs: rained ? 0 : null,
     thunderHourBefore: false,
-    lacksThunder: false,
+    mayHideThunder: false,
     tideMovement,
     moonPhase,
   };

@@ -4,7 +4,7 @@ import { moonPhaseAt } from "../moon/moon";
 import { HOUR_MS, startOfHour } from "../time/durations";
 import { createLocalClock, type LocalClock } from "../time/localClock";
 import type { Conditions } from "../verdict/requirement";
-import { isRain, isThunder } from "../weather/weatherCode";
+import { isRain, isThunder, mayBringThunder } from "../weather/weatherCode";
 
 export type Span = { startMs: number; endMs: number };
 
@@ -80,7 +80,7 @@ export function buildTimeline(forecast: Forecast, nowMs: number, days: number): 
   for (; index < RUNOFF_HOURS; index++) {
     if (isRain(byHour[index]?.weatherCode ?? null)) lastRain = index;
   }
-  let thunderHourBefore = isThunder(byHour[index - 1]?.weatherCode ?? null);
+  let codeBefore = byHour[index - 1]?.weatherCode ?? null;
 
   const hours: TimelineHour[] = [];
   for (let day = today; day < today + days; day++) {
@@ -101,12 +101,13 @@ export function buildTimeline(forecast: Forecast, nowMs: number, days: number): 
         isLight: light !== undefined && middleMs >= light.startMs && middleMs <= light.endMs,
         readings,
         rainedAtMs: index - lastRain <= RUNOFF_HOURS ? firstMs + lastRain * HOUR_MS : null,
-        thunderHourBefore,
-        lacksThunder,
+        thunderHourBefore: isThunder(codeBefore),
+        mayHideThunder:
+          lacksThunder && (mayBringThunder(readings.weatherCode) || mayBringThunder(codeBefore)),
         tideMovement: flow,
         moonPhase: moonPhaseAt(ms),
       });
-      thunderHourBefore = isThunder(readings.weatherCode);
+      codeBefore = readings.weatherCode;
     }
     scaleTideMovement(hours.slice(firstOfDay), fullFlow);
   }

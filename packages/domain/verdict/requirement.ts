@@ -7,8 +7,8 @@ export type Conditions = {
   /** The latest hour with rain, of this one and the 48 before. */
   rainedAtMs: number | null;
   thunderHourBefore: boolean;
-  /** The source cannot tell a thunderstorm from other rain. */
-  lacksThunder: boolean;
+  /** Rain in this hour or the last, from a source that cannot tell a thunderstorm from other rain. */
+  mayHideThunder: boolean;
   /** The change in sea level over the hour, as a share of that day's largest. */
   tideMovement: number | null;
   moonPhase: number;

@@ -214,6 +214,13 @@ describe("what is not known, or does not last", () => {
     expect(answerFor([surfIn(3)]).hour.verdict).toBe("good");
   });
 
+  it("does the same for the hour after that rain", () => {
+    const forecast = sampleForecast(({ hour }) => ({ weatherCode: hour === 7 ? 65 : 0 }));
+    forecast.sources.weather.lacksThunder = true;
+    const { ahead } = outlookFor(sampleSite("surf"), forecast, TUESDAY_MORNING, 3);
+    expect(ahead.slice(0, 2).map(({ verdict }) => verdict)).toEqual(["marginal", "good"]);
+  });
+
   it("says why an inland pin never gets better", () => {
     const forecast = sampleForecast(({ day }) => ({ seaLevelM: null, windSpeedKmh: day ? 6 : 50 }));
     forecast.sources.tide = null;

@@ -74,3 +74,11 @@ test("any damage ends in a clear error or in readings that the sea could give", 
     { seed: 1, numRuns: 2000 },
   );
 });
+
+test("a wave height of zero counts only with a period", () => {
+  const heightWith = (period) =>
+    readBuoyTable(
+      `#STN LAT LON YYYY MM DD hh mm WVHT DPD\n46237 37 -122 2030 03 04 05 00 0.0 ${period}`,
+    ).reports[0].waveHeightM;
+  expect([heightWith("MM"), heightWith("3")]).toEqual([null, 0]);
+});

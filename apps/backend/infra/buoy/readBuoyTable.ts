@@ -38,13 +38,16 @@ function readRow(cell: (column: string) => string): BuoyReport | null {
   }
 
   const windSpeed = reading("WSPD", 0, 90);
+  const height = reading("WVHT", 0, 30);
+  const period = reading("DPD", 1, 35);
   return {
     station,
     lat,
     lon,
     observedAtMs: observedAt.getTime(),
-    waveHeightM: reading("WVHT", 0, 30),
-    swellPeriodS: reading("DPD", 1, 35),
+    // No height and no period is also how a dead sensor reads.
+    waveHeightM: height === 0 && period === null ? null : height,
+    swellPeriodS: period,
     swellDirDeg: reading("MWD", 0, 360),
     windSpeedKmh: windSpeed === null ? null : windSpeed * KMH_PER_METRE_A_SECOND,
     windDirDeg: reading("WDIR", 0, 360),

@@ -1,4 +1,4 @@
-import { isThunder, mayBringThunder } from "../../weather/weatherCode";
+import { isThunder } from "../../weather/weatherCode";
 import { type Limit, type Requirement, ramp } from "../requirement";
 
 /** 22 kn, Beaufort 6: about where small-craft advisories begin. */
@@ -20,11 +20,10 @@ export const noThunder: Requirement = {
   factor: "weather",
   need: {},
   pointsLost: () => 0,
-  limit({ readings, thunderHourBefore, lacksThunder }) {
+  limit({ readings, thunderHourBefore, mayHideThunder }) {
     if (isThunder(readings.weatherCode)) return { kind: "unsafe", cause: "thunder" };
     if (thunderHourBefore) return { kind: "unsafe", cause: "recentThunder" };
-    const isHidden = lacksThunder && mayBringThunder(readings.weatherCode);
-    return readings.weatherCode === null || isHidden ? UNCHECKED : null;
+    return readings.weatherCode === null || mayHideThunder ? UNCHECKED : null;
   },
   shortfall: () => "thunder",
 };

@@ -31,7 +31,7 @@ export function sampleConditions(
     readings: { ...FINE_READINGS, ...readings },
     rainedAtMs: null,
     thunderHourBefore: false,
-    lacksThunder: false,
+    mayHideThunder: false,
     tideMovement: 1,
     moonPhase: 0,
     ...around,

@@ -17,7 +17,7 @@ const MODEL = {
   seaTempC: 14,
 };
 const OFFSHORE = {
-  station: "NEAR",
+  station: "46237",
   lat: 37.76,
   lon: -122.6,
   observedAtMs: RUN,
@@ -47,7 +47,7 @@ test("a report corrects the present fully and fades over six hours, but water's 
   expect(column(series, "seaTempC")).toEqual([14, ...Array(29).fill(12)]);
   expect(series.buoys).toEqual([
     {
-      station: "NEAR",
+      station: "46237",
       observedAt: isoTime(RUN),
       distanceKm: 7.8,
       measures: ["waves", "wind", "water"],
@@ -108,7 +108,7 @@ test("each measure comes from the nearest station that has it, and wind only fro
   const { buoys, hours } = corrected([further, waterOnly]);
   expect(buoys.map(({ station, measures }) => [station, measures])).toEqual([
     ["FAR", ["waves"]],
-    ["NEAR", ["water"]],
+    ["46237", ["water"]],
   ]);
   expect(hours[1].windSpeedKmh).toBe(10);
 });
@@ -126,4 +126,12 @@ test.each([
     hours: Array(30).fill(MODEL),
     buoys: [],
   });
+});
+
+test("a fixed station some way off may raise the wind, but not lower it", () => {
+  const windWith = (windSpeedKmh) =>
+    corrected([{ ...OFFSHORE, station: "PIER1", windSpeedKmh }], {
+      model: { ...MODEL, windSpeedKmh: 45 },
+    }).hours[1].windSpeedKmh;
+  expect([windWith(5), windWith(55)]).toEqual([45, 55]);
 });

@@ -13,6 +13,10 @@ export const STATION_REACH_KM = 40;
 const WIND_REACH_KM = 15;
 /** A station on a pier may be mapped just ashore. */
 const ASHORE_KM = 0.3;
+/** How far the calm at a fixed station, which may stand in a harbour's lee, is believed. */
+const LEE_KM = 2;
+/** NDBC numbers its buoys, and names its fixed stations. */
+const BUOY_NUMBER = /^\d+$/;
 const OLDEST_REPORT_MS = 2 * HOUR_MS;
 const CLOCK_SLACK_MS = 10 * MINUTE_MS;
 
@@ -41,6 +45,11 @@ export function placeStations(reports: BuoyReport[], coastline: Coastline): Stat
   });
 }
 
+function mayBeSheltered(report: BuoyReport, km: number, modelled: WeatherReadings): boolean {
+  const isCalmer = (report.windSpeedKmh ?? 0) < (modelled.windSpeedKmh ?? 0);
+  return isCalmer && km > LEE_KM && !BUOY_NUMBER.test(report.station);
+}
+
 /** Brings `hours` into line with what nearby stations measure now, and names those stations. */
 export function correctByBuoys(
   hours: WeatherReadings[],
@@ -50,7 +59,8 @@ export function correctByBuoys(
 ): BuoyOrigin[] {
   const hourAt = (ms: number): number => Math.floor((ms - firstHourMs) / HOUR_MS);
   const present = hourAt(nowMs);
-  if (!waterfront || !hours[present]) return [];
+  const modelled = hours[present];
+  if (!waterfront || !modelled) return [];
 
   const nearby = stations
     .filter(({ report: { observedAtMs } }) => {
@@ -64,7 +74,10 @@ export function correctByBuoys(
   for (const measure of MEASURES) {
     const nearest = nearby.find(
       ({ report, water, km }) =>
-        km <= measure.reachKm && report[measure.needs] !== null && isSameWater(waterfront, water),
+        km <= measure.reachKm &&
+        report[measure.needs] !== null &&
+        !(measure.name === "wind" && mayBeSheltered(report, km, modelled)) &&
+        isSameWater(waterfront, water),
     );
     if (!nearest) continue;
     const { report, km } = nearest;

@@ -185,10 +185,20 @@ describe("time and runs", () => {
     expect(heights(old)).toEqual([1, 1, 1, 1, 1]);
   });
 
+  test("fresh waves and wind are served without a stale run's leftover field", () => {
+    const old = slicesOf([field("TMP", 48, 288.15, { runAtMs: RUN - 48 * HOUR_MS })]);
+    const fresh = slicesOf(["HTSGW", "UGRD", "VGRD"].map((name) => field(name, 0, 1)));
+    const { hours, origin } = seriesOf([...old, ...fresh]);
+    expect(hours[0]).toMatchObject({ waveHeightM: 1, airTempC: null });
+    expect(origin.runAt).toBe(isoTime(RUN));
+  });
+
   test("rain without CAPE is marked as perhaps hiding thunder", () => {
     const lacksThunder = (...fields) => seriesOf(slicesOf(fields)).origin.lacksThunder;
     const rain = field("PRATE", 0, 5 / 3600);
     expect(lacksThunder(rain)).toBe(true);
+    const hourAfter = seriesOf(slicesOf([rain]), OCEAN_BEACH, { nowMs: RUN + HOUR_MS });
+    expect(hourAfter.origin.lacksThunder).toBe(true);
     expect(lacksThunder(rain, field("CAPE", 0, 10))).toBeUndefined();
     expect(lacksThunder(field("PRATE", 0, 0))).toBeUndefined();
   });

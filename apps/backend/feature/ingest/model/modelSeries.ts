@@ -34,6 +34,8 @@ const READINGS = [
   "airTempC",
 ] as const;
 
+const LEADING_READINGS = ["waveHeightM", "windSpeedKmh"] as const;
+
 function isKnown(value: number): boolean {
   return !Number.isNaN(value);
 }
@@ -52,12 +54,13 @@ function originOf(runs: ModelRun[]): WeatherOrigin {
 /** What one run says of the hours from `first` on. */
 type Source = { run: ModelRun; first: number; series: RunSeries };
 
+function sourceOf(reading: keyof RunSeries, hour: number, sources: Source[]): Source | undefined {
+  return sources.find(({ series, first }) => isKnown(at(series[reading], hour - first)));
+}
+
 /** The runs behind an hour's readings; if it has none, the newest that says anything. */
 function runsBehind(hour: number, sources: Source[]): ModelRun[] {
-  const behind = READINGS.flatMap(
-    (reading) =>
-      sources.find(({ series, first }) => isKnown(at(series[reading], hour - first))) ?? [],
-  );
+  const behind = READINGS.flatMap((reading) => sourceOf(reading, hour, sources) ?? []);
   if (behind.length > 0) {
     return sources.filter((source) => behind.includes(source)).map(({ run }) => run);
   }
@@ -86,12 +89,17 @@ export function modelSeries(
     if (count <= 0) return [];
     return [{ run, first, series: runSeries(run, picker, { first, count }) }];
   });
-  const behindNow = runsBehind(presentHour, sources);
+  const fresh = sources.filter(({ run }) => !isStaleSince(run.runAtMs, nowMs));
+  // With these fresh, one leftover field of an old run must not make the whole forecast stale.
+  const canDoWithoutStale = LEADING_READINGS.every((reading) =>
+    sourceOf(reading, presentHour, fresh),
+  );
+  const behindNow = runsBehind(presentHour, canDoWithoutStale ? fresh : sources);
   const origin = originOf(behindNow.length > 0 ? behindNow : runs.newestFirst.slice(0, 1));
   // A forecast that passes for current must not carry on into a stale run's hours.
   const lastHourOf = ({ runAtMs }: ModelRun): number =>
     isStaleSince(runAtMs, nowMs) && !isRunStale(origin, nowMs)
-      ? presentHour
+      ? presentHour - 1
       : Number.POSITIVE_INFINITY;
 
   function merged(reading: keyof RunSeries): Series {
@@ -131,7 +139,11 @@ export function modelSeries(
     });
   }
 
-  const lacksThunder = merged("thunderUnseen").includes(1, Math.max(0, presentHour - firstHour));
+  // Thunder in the hour before still counts against the present.
+  const lacksThunder = merged("thunderUnseen").includes(
+    1,
+    Math.max(0, presentHour - 1 - firstHour),
+  );
   return {
     hours,
     origin: lacksThunder && origin.kind === "model" ? { ...origin, lacksThunder } : origin,
