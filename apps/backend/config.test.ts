@@ -1,3 +1,4 @@
+import { homedir } from "node:os";
 import { resolve } from "node:path";
 
 import { expect, test } from "vitest";
@@ -37,6 +38,8 @@ test.each([
   ["PORT", "70000"],
   ["DATABASE_URL", "mysql://db.example/ocean"],
   ["FORECAST_SOURCE", "ftp://files.example/gfs"],
+  ["FORECAST_SOURCE", "me:secret@files.example/gfs"],
+  ["TRUSTED_PROXIES", "0.0.0.0/0"],
   ["GFS_WAVE_PATH", "gfs.{date}/wave.grib2"],
   ["BILLING", "free"],
   ["FIXED_NOW", "2024-11-24T18:10"],
@@ -61,4 +64,8 @@ test("a relative path starts where our npm script was typed, but not where anoth
     "/srv/harbour/catches",
   );
   expect(readSettings({ ...env, npm_package_name: "other" }).landingsDir).toBe(resolve("catches"));
+});
+
+test("~ is the home folder", () => {
+  expect(readSettings({ DATA_DIR: "~/ocean" }).dataDir).toBe(resolve(homedir(), "ocean"));
 });

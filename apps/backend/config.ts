@@ -1,3 +1,4 @@
+import { homedir } from "node:os";
 import { resolve } from "node:path";
 
 import { z } from "zod";
@@ -47,7 +48,9 @@ const source = z
   .refine(
     (text) => !HAS_SCHEME.test(text) || z.url({ protocol: /^https?$/ }).safeParse(text).success,
     "must be a path, or an http or https address",
-  );
+  )
+  // Taken for a path, it would show its password in errors.
+  .refine((text) => !/^[^/]*:[^/]*@/.test(text), "must begin with http:// or https://");
 
 const gfsPath = z
   .string()
@@ -89,7 +92,9 @@ const environmentSchema = z.object({
     )
     .optional(),
   TRUSTED_PROXIES: listOf(
-    z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], "must be IP addresses or CIDR ranges"),
+    z
+      .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], "must be IP addresses or CIDR ranges")
+      .refine((range) => !range.endsWith("/0"), "cannot trust every address"),
   ),
   CORS_ORIGINS: listOf(
     z
@@ -101,7 +106,8 @@ const environmentSchema = z.object({
 /** Our npm scripts run in the checkout's root, but a path means what it did where it was typed. */
 export function resolveUserPath(path: string, env: Environment): string {
   const typedIn = env.npm_package_name === "ocean-conditions" ? env.INIT_CWD : undefined;
-  return resolve(typedIn ?? "", path);
+  // No shell expands the ~ in an environment file.
+  return resolve(typedIn ?? "", path.replace(/^~(?=\/|$)/, homedir));
 }
 
 function locate(text: string, env: Environment): SourceLocation {

@@ -75,7 +75,8 @@ export async function startServer(
     throw error;
   });
   keeper.start();
-  alertJob.start();
+  // Without billing no device is entitled, whatever it bought in the sandbox before.
+  if (settings.billing !== "off") alertJob.start();
   const warming = new AbortController();
   // Once real forecasts are asked for, it would only be in their way.
   server.on("request", function endWarmUp({ url: path }) {

@@ -29,5 +29,13 @@ export function validated<Target extends keyof ValidationTargets, Schema extends
     string,
     typeof refuseInvalid
   >(target, schema, refuseInvalid);
-  return validator;
+  if (target !== "json") return validator;
+  return async (c, next) => {
+    // Hono would pass over such a body, and check an empty object in its place.
+    const isJson = /^application\/json\b/.test(c.req.header("Content-Type") ?? "");
+    if (!isJson && (await c.req.text()) !== "") {
+      throw new Refusal("Content-Type: must be application/json", { field: "Content-Type" });
+    }
+    return validator(c, next);
+  };
 }

@@ -104,6 +104,14 @@ describe("PUT /alerts", () => {
 });
 
 describe("POST /restore", () => {
+  it("refuses a body that is not sent as JSON, rather than lose its token", async () => {
+    const { deviceId, restoreKey } = await rig.subscribe();
+    const headers = { "X-Device-Id": deviceId, "X-Restore-Key": restoreKey };
+    const body = '{"pushToken":"new"}';
+    const reply = await rig.api.request("/restore", { method: "POST", headers, body });
+    expect([reply.status, (await reply.json()).field]).toEqual([400, "Content-Type"]);
+  });
+
   it("moves the prefs, spots, plan and send history to the new install", async () => {
     const spot = sampleSpot();
     const old = await rig.subscribe({ spots: [spot] });
@@ -161,6 +169,12 @@ describe("the entitlement", () => {
     expect((await rig.call("GET /entitlement", identity)).body).toEqual(plan);
     rig.clock.nowMs = Date.parse(plan.expiresAt);
     expect((await rig.call("GET /entitlement", identity)).body).toEqual({ ...plan, active: false });
+  });
+
+  it("from the sandbox is inactive outside it", async () => {
+    const identity = await rig.subscribe();
+    rig = createAlertRig(database, NOW, { billing: "off" });
+    expect((await rig.call("GET /entitlement", identity)).body.active).toBe(false);
   });
 
   it("cannot be claimed outside the sandbox, where nothing is then sent", async () => {

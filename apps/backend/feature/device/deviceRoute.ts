@@ -37,7 +37,9 @@ export function createDeviceRoutes({ database, now, billing, wakeAlertJob }: Dev
   const known = knownDevice(database);
 
   function planOf({ entitlement }: Device): Entitlement {
-    if (entitlement === null) return { active: false, expiresAt: null, productId: "" };
+    // Every stored plan is a sandbox purchase, which counts for nothing outside the sandbox.
+    if (entitlement === null || billing !== "sandbox")
+      return { active: false, expiresAt: null, productId: "" };
     return { ...entitlement, active: isEntitled(entitlement, now()) };
   }
 

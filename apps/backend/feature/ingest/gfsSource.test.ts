@@ -48,18 +48,22 @@ test("the newest complete run is fetched once, by range, a few requests at a tim
   expect(gfs.mostAtOnce).toBeLessThanOrEqual(4);
 });
 
-test("a run with a hole waits, and steps past the tenth day are added as they appear", async () => {
-  const gfs = await startGfsServer();
-  gfs.runs.set(EARLIER, { waveHeightM: 1, lastStep: 246 }).set(RUN, { waveHeightM: 2 });
-  gfs.fault = ({ path, response }) => /t12z.*f201.*idx/.test(path) && response.writeHead(404).end();
-  const keeper = await openKeeper({ FORECAST_SOURCE: gfs.url }, { now });
-  await keeper.refresh();
-  expect(heights(keeper, 259)).toEqual(new Set([1, null]));
+test.each([404, 200])(
+  "a run with a hole (an empty %i) waits, and later steps are added as they appear",
+  async (status) => {
+    const gfs = await startGfsServer();
+    gfs.runs.set(EARLIER, { waveHeightM: 1, lastStep: 246 }).set(RUN, { waveHeightM: 2 });
+    gfs.fault = ({ path, response }) =>
+      /t12z.*f201.*idx/.test(path) && response.writeHead(status).end();
+    const keeper = await openKeeper({ FORECAST_SOURCE: gfs.url }, { now });
+    await keeper.refresh();
+    expect(heights(keeper, 259)).toEqual(new Set([1, null]));
 
-  gfs.runs.set(EARLIER, { waveHeightM: 1 });
-  await keeper.refresh();
-  expect(heights(keeper, 259)).toEqual(new Set([1]));
-});
+    gfs.runs.set(EARLIER, { waveHeightM: 1 });
+    await keeper.refresh();
+    expect(heights(keeper, 259)).toEqual(new Set([1]));
+  },
+);
 
 const FAULTS = [
   [/answered 404/, ({ response }) => response.writeHead(404).end()],

@@ -1,4 +1,4 @@
-import { rm, writeFile } from "node:fs/promises";
+import { rm, symlink, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 
 import { expect, onTestFinished, test } from "vitest";
@@ -35,6 +35,12 @@ test("a server sends the last 14 local days, and follows the file as it changes"
   await writeFile(file, "half a fi");
   expect(await served()).toEqual(["20", "07"]);
   expect(await reported()).toMatchObject([{ problems: [expect.stringContaining("headings")] }]);
+
+  await rm(file);
+  // A link to itself fails as a folder without permission does, even for root.
+  await symlink(file, file);
+  expect(await served()).toEqual(["20", "07"]);
+  expect(await reported()).toMatchObject([{ problems: [expect.stringContaining("ELOOP")] }]);
 
   await rm(file);
   expect(await served()).toBe("no feed");

@@ -33,8 +33,9 @@ type Feed = { file: string; state(): FileState<ParsedLandings> | null };
 function openFeed(folder: string, file: string, regionId: string): Feed {
   const path = join(folder, file);
   let lastGood: CatchRecord[] = [];
+  let known: FileState<ParsedLandings> | null = null;
 
-  const state = watchFile(path, (sizeBytes) => {
+  const watched = watchFile(path, (sizeBytes) => {
     try {
       if (sizeBytes > MAX_FILE_BYTES) {
         throw new Error(`it is over ${MAX_FILE_BYTES / 1e6} MB; remove its old rows`);
@@ -46,6 +47,17 @@ function openFeed(folder: string, file: string, regionId: string): Feed {
       return { catches: lastGood, problems: [describeError(error)] };
     }
   });
+
+  /** Catches are an extra, so a folder that cannot be read must not fail the forecast. */
+  function state(): FileState<ParsedLandings> | null {
+    try {
+      known = watched();
+      return known;
+    } catch (error) {
+      const content = { catches: lastGood, problems: [describeError(error)] };
+      return { revision: "unreadable", modifiedMs: known?.modifiedMs ?? 0, content };
+    }
+  }
   return { file, state };
 }
 

@@ -13,6 +13,10 @@ const HEADINGS = {
   count: /\bcount\b/,
 };
 
+/** Amounts that are not what was landed, such as "Price per kg", "Avg weight (kg)" or "Angler count". */
+const NOT_THE_CATCH =
+  /price|value|per\b|[/$£€]\s*(kg|lb)|\b(avg|average|mean|min|max|largest|biggest)\b|angler|boat|vessel|trip/;
+
 type Column = keyof typeof HEADINGS;
 
 export type TableRow = {
@@ -53,10 +57,10 @@ function placesOf(column: Column, headings: readonly string[]): number[] {
   );
   const fitting = [...words.keys()].filter((index) => HEADINGS[column].test(words[index] ?? ""));
   const exact = fitting.filter((index) => words[index] === column);
-  // "Price per kg" is not a weight.
-  const isRate = (index: number): boolean =>
-    /price|value|per\b|[/$£€]\s*(kg|lb)/.test(words[index] ?? "");
-  return exact.length > 0 ? exact : fitting.filter((index) => !isRate(index));
+  const isAmount = ["count", "kg", "lb"].includes(column);
+  return exact.length > 0
+    ? exact
+    : fitting.filter((index) => !isAmount || !NOT_THE_CATCH.test(words[index] ?? ""));
 }
 
 function missingFrom(headings: readonly string[]): string[] {

@@ -29,6 +29,7 @@ test.each(
     clean: `date,port,species,count,kg\n2025-03-04,Dana Point,Bonito,3,\n2025-03-14,São Pedro,"Bass, kelp",12,1250.5\n`,
     "other order and case": `SPECIES, Weight (kg), Landing_Date, Count, Harbour, Price per kg\r\nBonito, -, 2025/3/4, 3, Dana Point, 9\r\n"Bass, kelp" , "1,250.5", 2025-03-14 06:30, 12.0, São Pedro, 9`,
     "semicolons, a mark, a title and empty rows": `\uFEFFLandings, March;;;;\n;;;;\n"Date";"Port";"Species";"Count";"kg"\n\n04.03.2025;Dana Point;Bonito;3;\n;;;;\n14.03.2025;São Pedro;Bass, kelp;12;1.250,5\nTotal;;;15;1.250,5`,
+    "other amounts, and a sum for each port": `date;port;species;Angler count;Fish count;Avg weight (kg);Weight (kg)\n2025-03-04;Dana Point;Bonito;9;3;2;\n2025-03-04;Dana Point;Total;9;3;2;\n2025-03-14;São Pedro;Bass, kelp;9;12;104,2;1250,5`,
     "tabs, month first": `date\tport\tspecies\tcount\tkg\n3/4/25\tDana Point\tBonito\t3\n3/14/25\tSão Pedro\tBass, kelp\t12\t1250.5 kg`,
     "named months": `date;port;species;count;kg\n4-Mar-25;Dana Point;Bonito;3;\nFriday, March 14th, 2025;São Pedro;Bass, kelp;12;1 250,5`,
   }),

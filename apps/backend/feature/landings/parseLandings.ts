@@ -7,8 +7,10 @@ import { type DateOrder, dateOrderOf, readDate } from "./landingDates";
 import { readLandingsTable, type TableRow } from "./landingsTable";
 
 const MAX_CELL_LENGTH = 100;
+const TEXT_COLUMNS = ["date", "port", "species"] as const;
 const AMOUNT_COLUMNS = ["count", "kg", "lb"] as const;
 const NO_AMOUNT = /^([-–—]|n\/?a)?$/i;
+const SUM = /^(grand |sub)?totals?:?$/i;
 
 type AmountColumn = (typeof AMOUNT_COLUMNS)[number];
 
@@ -28,7 +30,7 @@ function readRow(
   row: TableRow,
   { dateOrder, decimalMark }: Notation,
 ): Omit<CatchRecord, "regionId"> {
-  function text(column: "date" | "port" | "species"): string {
+  function text(column: (typeof TEXT_COLUMNS)[number]): string {
     const cell = row.cell(column);
     if (cell === "") throw new Error(`the ${column} is empty`);
     if (cell.length > MAX_CELL_LENGTH) {
@@ -67,10 +69,7 @@ export function parseLandings(bytes: Buffer, regionId: string): ParsedLandings {
   const catches: CatchRecord[] = [];
   const problems: string[] = [];
   for (const row of rows) {
-    const isSum = /^(grand |sub)?totals?:?$/i.test(
-      row.cell("date") || row.cell("port") || row.cell("species"),
-    );
-    if (isSum) continue;
+    if (TEXT_COLUMNS.some((column) => SUM.test(row.cell(column)))) continue;
     try {
       catches.push({ regionId, ...readRow(row, notation) });
     } catch (error) {

@@ -84,6 +84,7 @@ export function createAlertRig(database, startsAt, { billing = "sandbox" } = {})
     clock,
     sea,
     logged,
+    api,
     call,
     job: createJob(),
     async restart() {

@@ -61,6 +61,8 @@ export function gfsSource(
     const path = `${pathOf(part)}.idx`;
     try {
       const bytes = await server.download(path, { maxBytes: MAX_INDEX_BYTES, signal });
+      // A mirror makes the file before it fills it.
+      if (bytes.length === 0) throw new NotPublished("the index is empty");
       const index = readGribIndex(bytes.toString());
       if (index.some(({ run }) => run !== stampOf(part.runAtMs))) {
         throw new Error("it is the index of another run");
