@@ -4,7 +4,7 @@ import { hasGapsOn, usableHoursOn } from "../outlook/dayPicks";
 import { dayScores } from "../outlook/dayScores";
 import { type GradedHour, isChecked, type Outlook } from "../outlook/outlook";
 import type { HourWindow } from "../outlook/windows";
-import type { Site } from "../spot/site";
+import { HOME_COAST_ID, isNearHome, type Site } from "../spot/site";
 import { DAY_MS } from "../time/durations";
 import { isWorthGoing, meritOf } from "../verdict/grade";
 import { type Visibility, visibilityOf } from "../verdict/rules/dive";
@@ -105,7 +105,11 @@ function bestOfDay(outlooks: readonly Outlook[], daysAhead: number): Finding[] {
 
 /** The favourite with the best day score, if any has one: today's, or tomorrow's once it is late. */
 export function findDigest(prefs: AlertPrefs, outlookOf: OutlookSource): Finding[] {
-  const sites = prefs.spots.filter(({ activity }) => prefs.favourites.includes(activity));
+  // A spot that is watched from afar is no answer to where to go today.
+  const home = prefs.spots.find(({ id }) => id === HOME_COAST_ID);
+  const sites = prefs.spots.filter(
+    (site) => prefs.favourites.includes(site.activity) && (!home || isNearHome(site, home)),
+  );
   const outlooks = freshOutlooks(sites, outlookOf);
   const isLate = outlooks.every(
     (outlook) =>

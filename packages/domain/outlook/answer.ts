@@ -16,13 +16,19 @@ export type Answer = SiteHour & {
   reasons: Reason[];
   /** Null for a poor or unknown hour. */
   hold: Hold | null;
-  /** Unless the hour is good: the first later one that is, and its window. */
+  /** The first later good hour, and its window. After a good hour, only one elsewhere that day. */
   nextGood: (SiteHour & { window: HourWindow }) | null;
   /** For a poor hour: the first later marginal one, unless a good one comes sooner. */
   nextMarginal: SiteHour | null;
-  /** How far the search for a better hour could see. */
-  searched: { days: number; untilMs: number };
+  /** An unsafe hour that closely follows what is recommended, unless the hold ends with it. */
+  hazard: SiteHour | null;
+  /** How far the search for a better hour could see. Null if no hour has a forecast. */
+  searched: { days: number; untilMs: number } | null;
 };
+
+/** People stay on after a grade ends, and a trip takes a few hours. */
+const LINGER_MS = 2 * HOUR_MS;
+const TRIP_MS = 3 * HOUR_MS;
 
 /** For each hour ahead that is usable anywhere, the site that is best then. */
 function bestByHour(outlooks: readonly Outlook[]): SiteHour[] {
@@ -67,6 +73,45 @@ function reasonsAgainst({ outlook, hour }: SiteHour, better: SiteHour | undefine
   return changing ? [changing, ...reasons.filter((reason) => reason !== changing)] : reasons;
 }
 
+/** Where to go on to, when a good hour's site turns worse. */
+function goodElsewhere(
+  { outlook, hour }: SiteHour,
+  hold: Hold | null,
+  later: readonly SiteHour[],
+): SiteHour | undefined {
+  if (hold?.ends !== "worse" || hold.reason.standing === "unsafe") return undefined;
+  const next = later.find((pick) => pick.hour.verdict === "good" && pick.hour.ms >= hold.untilMs);
+  return next?.outlook !== outlook && next?.hour.conditions.day === hour.conditions.day
+    ? next
+    : undefined;
+}
+
+function hazardBy({ outlook, hour: from }: SiteHour, untilMs: number): SiteHour | undefined {
+  const hour = outlook.ahead.find(
+    ({ ms, unsafe, usable }) => unsafe && usable && ms > from.ms && ms <= untilMs,
+  );
+  return hour && { outlook, hour };
+}
+
+function hazardAhead(
+  chosen: SiteHour,
+  hold: Hold | null,
+  suggested: readonly (SiteHour | null)[],
+): SiteHour | null {
+  const endsInHazard = hold?.ends === "worse" && hold.reason.standing === "unsafe";
+  const hazards = [
+    hold && !endsInHazard ? hazardBy(chosen, hold.untilMs + LINGER_MS) : undefined,
+    ...suggested.map((pick) => pick && hazardBy(pick, pick.hour.ms + TRIP_MS)),
+  ];
+  return hazards.find(Boolean) ?? null;
+}
+
+/** Tide tables alone can rule an hour out, which is no forecast. */
+function hasForecast({ hour }: SiteHour): boolean {
+  const { windSpeedKmh, waveHeightM } = hour.conditions.readings;
+  return isScored(hour) && (windSpeedKmh ?? waveHeightM) !== null;
+}
+
 /** Weighs the sites of one activity. Null when none has a usable hour left in the plan. */
 export function answerFor(outlooks: readonly Outlook[]): Answer | null {
   const picks = bestByHour(outlooks);
@@ -74,26 +119,34 @@ export function answerFor(outlooks: readonly Outlook[]): Answer | null {
   if (!chosen) return null;
   const { outlook, hour } = chosen;
   const later = picks.slice(1);
+  const hold = isWorthGoing(hour) ? holdFrom(outlook, hour) : null;
   const good =
     hour.verdict === "good" ? undefined : later.find((pick) => pick.hour.verdict === "good");
   const firstBetter = later.find((pick) => isWorthGoing(pick.hour));
-  const lastGraded = picks.filter((pick) => isScored(pick.hour)).at(-1) ?? chosen;
+  const nextGood = withWindow(hour.verdict === "good" ? goodElsewhere(chosen, hold, later) : good);
+  const nextMarginal =
+    hour.verdict === "poor" && firstBetter !== good ? (firstBetter ?? null) : null;
+  const lastForecast = picks.filter(hasForecast).at(-1);
   return {
     outlook,
     hour,
     isNow: hour.ms <= outlook.nowMs,
     reasons: reasonsAgainst(chosen, hour.verdict === "poor" ? firstBetter : good),
-    hold: isWorthGoing(hour) ? holdFrom(outlook, hour) : null,
-    nextGood: withWindow(good),
-    nextMarginal: hour.verdict === "poor" && firstBetter !== good ? (firstBetter ?? null) : null,
-    searched: {
-      days: daysWithData(picks, outlook.timeline.clock.dayOf(outlook.nowMs)),
-      untilMs: lastGraded.hour.ms + HOUR_MS,
-    },
+    hold,
+    nextGood,
+    nextMarginal,
+    hazard: hazardAhead(chosen, hold, [nextMarginal, nextGood]),
+    searched: lastForecast
+      ? {
+          days: daysWithData(picks, outlook.timeline.clock.dayOf(outlook.nowMs)),
+          untilMs: lastForecast.hour.ms + HOUR_MS,
+        }
+      : null,
   };
 }
 
 /** The return time: the first later good hour, or for a poor hour without one, the first marginal. */
-export function improvesAt({ nextGood, nextMarginal }: Answer): number | null {
+export function improvesAt({ hour, nextGood, nextMarginal }: Answer): number | null {
+  if (hour.verdict === "good") return null;
   return (nextGood ?? nextMarginal)?.hour.ms ?? null;
 }

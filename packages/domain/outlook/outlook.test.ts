@@ -34,6 +34,13 @@ describe("hours", () => {
     expect(usableToday(outlook("fish"))).toEqual(range(0, 23));
   });
 
+  it("past the forecast's end have no data, and are not dark or over", () => {
+    const later = TUESDAY_MORNING + 20 * 24 * HOUR_MS;
+    const ended = outlookFor(sampleSite("surf"), sampleForecast(), later, 2);
+    expect(ended.ahead[0]).toMatchObject({ verdict: "unknown", usable: true });
+    expect(dayScores(ended)).toMatchObject(Array(2).fill({ verdict: "unknown", isOver: false }));
+  });
+
   it("stop being usable once dusk has fallen within them", () => {
     expect(outlook("surf", undefined, { nowMs: at("19:40") }).ahead[0].usable).toBe(true);
     expect(outlook("surf", undefined, { nowMs: at("19:50") }).ahead[0].usable).toBe(false);

@@ -47,9 +47,8 @@ function asItIsNow(
   const hasFlooded =
     beachAccess(levelNow, site.maxTideM) === "covered" &&
     beachAccess(hour.readings.seaLevelM, site.maxTideM) !== "covered";
-  const isLightNow = timeline.daylight.some(
-    ({ startMs, endMs }) => startMs <= nowMs && nowMs <= endMs,
-  );
+  const light = timeline.daylight.find(({ endMs }) => timeline.clock.dayOf(endMs) === hour.day);
+  const isLightNow = !light || (light.startMs <= nowMs && nowMs <= light.endMs);
   return {
     ...hour,
     isLight: hour.isLight && isLightNow,

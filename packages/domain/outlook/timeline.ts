@@ -13,7 +13,7 @@ export type TimelineHour = Conditions & {
   /** The local day and hour that it begins in. */
   day: number;
   hourOfDay: number;
-  /** Its middle lies between civil dawn and dusk. */
+  /** Its middle lies between civil dawn and dusk. Past the forecast's end, no hour is called dark. */
   isLight: boolean;
 };
 
@@ -98,7 +98,9 @@ export function buildTimeline(forecast: Forecast, nowMs: number, days: number): 
         ms,
         day,
         hourOfDay: Math.floor(clock.minuteOfDay(ms) / 60),
-        isLight: light !== undefined && middleMs >= light.startMs && middleMs <= light.endMs,
+        isLight: light
+          ? middleMs >= light.startMs && middleMs <= light.endMs
+          : readings === NO_READINGS,
         readings,
         rainedAtMs: index - lastRain <= RUNOFF_HOURS ? firstMs + lastRain * HOUR_MS : null,
         thunderHourBefore: isThunder(codeBefore),

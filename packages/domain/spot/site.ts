@@ -30,7 +30,7 @@ export function homeCoastSite(coast: Coast, activity: Activity): Site {
   };
 }
 
-export function isNearHome(spot: Position, coast: Coast): boolean {
+export function isNearHome(spot: Position, coast: Position): boolean {
   return distanceKm(spot, coast) <= NEAR_HOME_KM;
 }
 

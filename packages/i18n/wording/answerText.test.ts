@@ -7,7 +7,7 @@ import {
   sampleTide,
   TUESDAY_MORNING,
 } from "@packages/domain/forecast/test/sampleForecast";
-import { answerFor } from "@packages/domain/outlook/answer";
+import { answerFor, improvesAt } from "@packages/domain/outlook/answer";
 import { outlookFor } from "@packages/domain/outlook/outlook";
 
 import { answerText } from "./answerText";
@@ -242,5 +242,54 @@ describe("what is not known, or does not last", () => {
     const at = (time) =>
       adviceOf(outlookFor(sampleSite("dive"), forecast, Date.parse(`2025-06-10T${time}-07:00`), 3));
     expect([at("05:01"), at("05:30")]).toEqual(["Today 06:00 · All day", "All day"]);
+  });
+});
+
+describe("what lies just past the advice", () => {
+  const stormFrom =
+    (start, before) =>
+    ({ day, hour }) =>
+      day === 0 && hour >= start ? { weatherCode: 95 } : before(hour);
+
+  it("names a hazard that ends a lull", () => {
+    const lull = (kmh) => stormFrom(13, (hour) => ({ windSpeedKmh: hour < 12 ? kmh : 5 }));
+    expect(advice("beach", lull(60))).toBe(
+      "Unsafe: strong wind. Improves around 12:00. Unsafe from 13:00: thunderstorms possible",
+    );
+    expect(advice("beach", lull(36))).toBe(
+      "Very windy. Good 12:00–13:00. Unsafe from 13:00: thunderstorms possible",
+    );
+  });
+
+  it("names a hazard up to two hours after a grade ends", () => {
+    const drizzle = (hour) => ({ weatherCode: hour >= 12 ? 51 : 0 });
+    expect(advice("beach", stormFrom(14, drizzle))).toBe(
+      "Until 12:00, then light rain starts. Unsafe from 14:00: thunderstorms possible",
+    );
+    expect(advice("beach", stormFrom(15, drizzle))).toBe("Until 12:00, then light rain starts");
+  });
+
+  it("names the spot that takes over from a good one", () => {
+    const first = outlook("surf", ({ hour }) => (hour < 11 ? {} : FLAT));
+    const site = { id: "bravo", name: "Bravo" };
+    const second = outlook("surf", ({ hour }) => (hour >= 12 && hour < 16 ? {} : FLAT), { site });
+    expect(adviceOf(first, second)).toBe(
+      "Until 11:00, then the sea goes flat. Good 12:00–16:00 at Bravo",
+    );
+    expect(improvesAt(answerFor([first, second]))).toBeNull();
+  });
+
+  it("does not take a tide table for a forecast", () => {
+    expect(advice("beach", () => ({ ...NO_WEATHER, seaLevelM: 3 }))).toBe(
+      "Tide is over the sand. No forecast to say when it improves",
+    );
+  });
+
+  it("shows waves and wind that are near their limits", () => {
+    const details = (activity, readings) =>
+      answerText(answerFor([outlook(activity, () => readings)]), IMPERIAL).details;
+    expect(details("beach", { waveHeightM: 2.9 })).toMatch(/ · waves 9\.5 ft$/);
+    expect(details("fish", { waveHeightM: 1.9 })).not.toContain("waves");
+    expect(details("dive", { windSpeedKmh: 39 })).toMatch(/ · 21 kn$/);
   });
 });

@@ -1,5 +1,6 @@
 import type { Answer, SiteHour } from "@packages/domain/outlook/answer";
 import type { Hold } from "@packages/domain/outlook/hold";
+import { reasonsAt } from "@packages/domain/outlook/outlook";
 import type { Units } from "@packages/domain/units/units";
 
 import { translator } from "../translator";
@@ -91,6 +92,7 @@ function returnPhrases(answer: Answer): Phrase[] {
   if (!next) {
     const lacked = answer.reasons.filter(({ standing }) => standing === "missing");
     if (lacked.length > 0 && isInland(lacked, answer.outlook)) return [{ text: say("noTide") }];
+    if (!searched) return [{ text: say("next.noForecast") }];
     const text =
       searched.days > 1
         ? say("next.never", { count: searched.days })
@@ -113,10 +115,20 @@ function returnPhrases(answer: Answer): Phrase[] {
   return phrases;
 }
 
+function hazardPhrases(answer: Answer): Phrase[] {
+  const { hazard } = answer;
+  if (!hazard) return [];
+  const causes = reasonsAt(hazard.outlook.site, hazard.hour).flatMap(({ standing, cause }) =>
+    standing === "unsafe" && cause !== "noReading" ? say(`cause.${cause}.comes`) : [],
+  );
+  const text = say("next.hazard", { time: startText(hazard), hazards: causes.join(", ") });
+  return [{ text, stress: "hazard" }, ...elsewhere(hazard, answer)];
+}
+
 function adviceSentences(answer: Answer): Phrase[][] {
   const { outlook, hour, hold } = answer;
   const held = hold ? holdPhrases(hold, answer) : [];
-  if (hour.verdict === "good") return [held];
+  if (hour.verdict === "good") return [held, goodLaterPhrases(answer)];
   const reason: Phrase[] = reasonTexts(outlook, hour, answer.reasons)
     .slice(0, 1)
     .map((text) => ({ text }));
@@ -130,7 +142,7 @@ function plain(sentence: readonly Phrase[]): string {
 
 export function answerText(answer: Answer, units: Units): AnswerText {
   const { outlook, hour, isNow } = answer;
-  const advice = adviceSentences(answer)
+  const advice = [...adviceSentences(answer), hazardPhrases(answer)]
     .filter((sentence) => sentence.length > 0)
     .map((sentence, index, all) =>
       index < all.length - 1 ? [...sentence, { text: "." }] : sentence,

@@ -10,6 +10,7 @@ import { translator } from "../translator";
 import {
   aspectText,
   compassText,
+  heightText,
   ifKnown,
   periodText,
   skyText,
@@ -19,6 +20,10 @@ import {
   windSpeedText,
 } from "./measures";
 import { dotted, say } from "./words";
+
+/** From here on, a card shows a reading that its figure hides, though it is not yet a hazard. */
+const NOTABLE_WAVES_M = 2;
+const NOTABLE_WIND_KMH = 30;
 
 /** The figure that an activity is judged by at a glance, and the facts that go with it. */
 export type Headline = { figure: string | null; details: string };
@@ -42,6 +47,11 @@ export function headlineText(outlook: Outlook, hour: GradedHour, units: Units): 
   const water = ifKnown(readings.seaTempC, (celsius) =>
     say("detail.water", { temp: tempText(celsius, units) }),
   );
+  const { waveHeightM } = readings;
+  const bigWaves =
+    waveHeightM !== null && waveHeightM >= NOTABLE_WAVES_M
+      ? say("detail.waves", { height: heightText(waveHeightM, units) })
+      : null;
   switch (site.activity) {
     case "surf": {
       const swell = spaced([
@@ -58,20 +68,21 @@ export function headlineText(outlook: Outlook, hour: GradedHour, units: Units): 
       const air = ifKnown(readings.airTempC, (celsius) => tempText(celsius, units));
       return {
         figure: ifKnown(accessIn(outlook, hour), (access) => say(`access.${access}`)),
-        details: dotted([ifKnown(readings.weatherCode, skyText), air, wind]),
+        details: dotted([ifKnown(readings.weatherCode, skyText), air, wind, bigWaves]),
       };
     }
     case "dive": {
       const figure = ifKnown(visibilityOf(hour.conditions), (range) =>
         visibilityText(range, units),
       );
-      return { figure, details: dotted([figure && say("detail.visibility"), water]) };
+      const freshWind = (readings.windSpeedKmh ?? 0) >= NOTABLE_WIND_KMH ? wind : null;
+      return { figure, details: dotted([figure && say("detail.visibility"), water, freshWind]) };
     }
     case "fish": {
       const trend = tideTrendAt(timeline, Math.max(hour.ms, nowMs));
       return {
         figure: ifKnown(trend, (known) => say(`tideTrend.${known}`)),
-        details: dotted([water, wind]),
+        details: dotted([water, wind, bigWaves]),
       };
     }
   }

@@ -185,6 +185,14 @@ describe("a push", () => {
     expect(await pushesFor(beach, from("2025-06-11T00:00-07:00", { weatherCode: 51 }))).toEqual([]);
   });
 
+  it("leaves a spot far from home out of the digest", async () => {
+    const far = sampleSpot({ name: "Pipeline", lat: 21.66, lon: -158.05 });
+    const spots = [far, sampleSpot({ id: "home", name: null })];
+    const poorAtHome = (_, { lat }) => (lat > 30 ? { waveHeightM: 0.2 } : {});
+    const [[, title]] = await pushesFor({ ...digest, spots }, poorAtHome);
+    expect(title).toBe("Not worth it on Tuesday");
+  });
+
   it("names the favourite with the best day score", async () => {
     expect(await pushesFor(digest)).toEqual([
       [

@@ -25,6 +25,7 @@ test("a database saved by version 1 opens whole", async () => {
   const server = await startTestServer({
     DATA_DIR: dataDir,
     DATABASE_URL: "",
+    BILLING: "sandbox",
     FORECAST_SOURCE: await scratchFolder(),
     FIXED_NOW: "2025-06-10T15:20Z",
   });

@@ -38,6 +38,7 @@ export const verdict = {
   detail: {
     visibility: "est. visibility",
     water: "water {{temp}}",
+    waves: "waves {{height}}",
   },
 
   /** `is` describes an hour; `comes` follows "then", for what ends a grade. */
@@ -109,6 +110,8 @@ export const verdict = {
     goodWindow: "Good {{window}}",
     goodFrom: "Good from {{time}}",
     atSite: " at {{name}}",
+    hazard: "Unsafe from {{time}}: {{hazards}}",
+    noForecast: "No forecast to say when it improves",
     never: "Not in the next {{count}} days",
     neverInData: "Not before the forecast ends, {{time}}",
   },
