@@ -16,6 +16,7 @@ import { startTestServer } from "./setup/server";
 
 const TABS = ["Surf", "Beach", "Dive", "Fish"];
 const LONG_NAME = "Windansea and the Long Reef to the North";
+const LONG_WORD = "Taumatawhakatangihangakoauauotamateaturi";
 const IMPERIAL = { units: { height: "ft", temp: "F", wind: "kn" } } as const;
 
 async function startCalmServer() {
@@ -147,7 +148,7 @@ test("every tab and Spot Detail holds up in light, in dark and at 320 pt", async
     weatherCode: { 6: 2, 7: 3, 8: 61, 9: 95 }[hours] ?? 0,
   }));
   const spots = ACTIVITIES.flatMap((activity) => [
-    sampleSpot({ activity, name: LONG_NAME }),
+    sampleSpot({ activity, name: activity === "dive" ? LONG_WORD : LONG_NAME }),
     sampleSpot({ activity, name: "The Cove", facingDeg: 350 }),
     sampleSpot({ activity, name: "Ocean Beach", lat: 37.76, lon: -122.511, regionId: "norcal" }),
   ]);
@@ -170,4 +171,12 @@ test("every tab and Spot Detail holds up in light, in dark and at 320 pt", async
   await inspectWhole("spot-detail");
   await page.goto(`/spot/dive/${spots.find(({ activity }) => activity === "dive").id}`);
   await inspectWhole("spot-detail-dive");
+
+  await page.goto("/surf");
+  await page.getByTestId(activityIds.day(7)).click();
+  await page.getByTestId(activityIds.site(spots[0].id)).click();
+  await see(page, /^\w{3} \d+ at \d\d:00$/);
+  const chosenDay = await page.getByRole("radio", { checked: true }).last().boundingBox();
+  expect(chosenDay.x + chosenDay.width).toBeLessThan(390);
+  await inspectScreen(page, "spot-detail-later");
 }, 240_000);

@@ -98,6 +98,6 @@ test("Today moves on with the clock", async () => {
 test("a home up an estuary is told how far its open shore is", async () => {
   const profile = { homeLat: 51.34, homeLon: -2.98, regionId: "uk-southwest" };
   const page = await openToday(undefined, { profile });
-  await see(page, /The home coast is the nearest open shore, \d+ km \w+ of home/);
+  await see(page, /Verdicts and tides are for an open shore \d+ km \w+ of home/);
   await inspectScreen(page, "today-far-coast");
 });

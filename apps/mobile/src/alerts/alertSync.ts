@@ -9,6 +9,7 @@ import type { Identity } from "@packages/types/device";
 import { askServer, ServerTrouble } from "../api/askServer";
 import { entitlementStore } from "../repositories/entitlementStore";
 import { createObservable } from "../repositories/observable";
+import { spotStore } from "../repositories/spotStore";
 import { alertStore, saveAlertState } from "./alertStore";
 import { signedBy } from "./identity";
 import { localPush as push } from "./localPush";
@@ -107,6 +108,20 @@ export function syncAlerts(): Promise<void> {
     }
   });
   return waitingSync;
+}
+
+/** Someone whose alerts watch all their spots expects the same of a new one. Never rejects. */
+export async function watchNewSpot(id: string): Promise<void> {
+  await inTurn(() =>
+    alertStore.update((state) => {
+      const { settings } = state;
+      if (!settings || !wantsPushes(settings)) return state;
+      const unwatched = spotStore.read().filter((spot) => !settings.spotIds.includes(spot.id));
+      if (unwatched.some((spot) => spot.id !== id) || unwatched.length === 0) return state;
+      return { ...state, settings: { ...settings, spotIds: [...settings.spotIds, id] } };
+    }),
+  );
+  await syncAlerts();
 }
 
 /** A timeout keeps the change, not synced. Any other failure changes nothing, and rejects. */

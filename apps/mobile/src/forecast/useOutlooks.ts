@@ -47,7 +47,8 @@ export function useOutlooks(sites: readonly Site[]): SiteOutlooks {
   const coast = useHomeCoastState();
   const states = useKept(sites.map(forecastReply));
   // No sites means that the home coast is not known yet.
-  const awaited = sites.length > 0 ? states : [{ kept: undefined, trouble: coast.trouble }];
+  const lacksCoast = sites.length === 0 || (!coast.kept && coast.trouble !== null);
+  const awaited = lacksCoast ? [{ kept: undefined, trouble: coast.trouble }, ...states] : states;
   return {
     outlooks: sites.flatMap((site, index) => {
       const forecast = states[index]?.kept?.value;

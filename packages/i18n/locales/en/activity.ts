@@ -17,6 +17,7 @@ export const activity = {
     title: "Best {{day}}",
     far: "Far from home, in local time",
     opensDetail: "Opens the spot's hours and tide",
+    dayAhead: "It is already {{day}} here",
     over: "The day is over here",
     at: "At {{time}}",
     noForecast: "No forecast for this day on this device",
@@ -80,6 +81,7 @@ export const activity = {
     lb: "{{weight, number}} lb",
   },
   detail: {
+    dayAt: "{{day}} at {{time}}",
     edit: "Edit",
     high: "High {{time}}",
     low: "Low {{time}}",

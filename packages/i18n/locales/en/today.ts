@@ -15,7 +15,7 @@ export const today = {
   noScore: "No score for {{time}} without the missing readings.",
   noForecast: "No forecast for today on this device yet",
   farCoast: {
-    message: "The home coast is the nearest open shore, {{km}} km {{direction}} of home",
+    message: "Verdicts and tides are for an open shore {{km}} km {{direction}} of home",
     add: "Add a spot",
   },
   tide: {

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import Lock from "lucide-react-native/icons/lock";
 import Moon from "lucide-react-native/icons/moon";
-import { memo, type ReactElement, useCallback, useState } from "react";
+import { memo, type ReactElement, useCallback, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
@@ -79,9 +79,18 @@ export function DayStrip({ outlook, scores, day, onPick }: DayStripProps): React
   const promptUpgrade = useCallback(() => setPromptsUpgrade(true), []);
   const today = outlook.timeline.clock.dayOf(outlook.nowMs);
   const days = Array.from({ length: SUBSCRIBER_DAYS }, (_, index) => today + index);
+  const strip = useRef<ScrollView>(null);
+
+  /** Spot Detail can open on a day that lies past the screen's edge. */
+  function showChosenDay(stripWidth: number): void {
+    const daysBefore = day - today - 1;
+    if (daysBefore > 0)
+      strip.current?.scrollTo({ x: (stripWidth * daysBefore) / SUBSCRIBER_DAYS, animated: false });
+  }
+
   return (
     <View className="-mx-4">
-      <ScrollView horizontal>
+      <ScrollView ref={strip} horizontal onContentSizeChange={showChosenDay}>
         <View role="radiogroup" aria-label={t("days.label")} className="flex-row gap-1.5 px-4">
           {days.map((each, index) => {
             const score = scores.find((known) => known.day === each);

@@ -9,6 +9,7 @@ import { type SiteDay, tellingHour } from "@packages/domain/outlook/dayPicks";
 import { unsafeSpans } from "@packages/domain/outlook/windows";
 import type { Site } from "@packages/domain/spot/site";
 import { type Rating, UNRATED } from "@packages/domain/verdict/grade";
+import { translator } from "@packages/i18n/translator";
 import { headlineText, siteText } from "@packages/i18n/wording/headlineText";
 import { reasonTexts } from "@packages/i18n/wording/reasonText";
 import { clockText, spanText } from "@packages/i18n/wording/times";
@@ -93,9 +94,21 @@ function HazardLines({ outlook, day }: SiteDayProps): ReactElement[] {
   ));
 }
 
+function withoutHourText({
+  outlook: {
+    timeline: { clock },
+    nowMs,
+  },
+  score,
+}: SiteDay): string {
+  if (!score.isOver) return translator.t("activity:sites.noForecast");
+  return score.day < clock.dayOf(nowMs)
+    ? translator.t("activity:sites.dayAhead", { day: clock.format(nowMs, "dddd") })
+    : translator.t("activity:sites.over");
+}
+
 /** A site's score for a day, with the hour that earned it. */
 export function SiteCard({ outlook, score }: SiteDay): ReactElement {
-  const { t } = useTranslation("activity");
   const { site } = outlook;
   const hour = tellingHour(outlook, score);
   return (
@@ -103,7 +116,7 @@ export function SiteCard({ outlook, score }: SiteDay): ReactElement {
       {hour ? (
         <HourFacts outlook={outlook} hour={hour} />
       ) : (
-        <AppText tone="quiet">{t(score.isOver ? "sites.over" : "sites.noForecast")}</AppText>
+        <AppText tone="quiet">{withoutHourText({ outlook, score })}</AppText>
       )}
       {!hour?.unsafe && <HazardLines outlook={outlook} day={score.day} />}
       {site.activity === "dive" && <DiveVisibility outlook={outlook} score={score} />}

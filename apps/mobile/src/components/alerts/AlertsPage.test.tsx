@@ -5,6 +5,7 @@ import { Linking, NativeModules, Platform } from "react-native";
 
 import { sampleSpot } from "@packages/domain/spot/test/sampleSpot";
 
+import { watchNewSpot } from "../../alerts/alertSync";
 import { fakeDeviceServer, refusal } from "../../alerts/test/fakeDeviceServer";
 import { phone, tapNotification } from "../../alerts/test/fakePhone";
 import { navigationRef } from "../../navigation/routes";
@@ -101,6 +102,21 @@ test("the digest's time comes from the platform's picker", async () => {
     await press("button", "Digest time, 06:30");
   }
   await serverHolds({ digest: false, digestTime: "07:15" });
+});
+
+test("a new spot is watched while all the others are", async () => {
+  const add = (id) =>
+    act(async () => {
+      await saveSpot({ ...reef, id, name: id });
+      await watchNewSpot(id);
+    });
+  await openWithSwellOn();
+  await add("second");
+  await serverHolds({ spotIds: ["home", reef.id, "second"] });
+  await press("switch", reef.name);
+  await add("third");
+  await switchIs("third", false);
+  await serverHolds({ spotIds: ["home", "second"] });
 });
 
 test("an alert with no spot to watch says so", async () => {

@@ -20,7 +20,7 @@ export function BackHeader({ title, onBack = goBack, children }: BackHeaderProps
   return (
     <View className="flex-row items-center gap-1 px-2 pt-2">
       <IconButton label={t("back")} icon={ChevronLeft} size={26} onPress={onBack} />
-      <AppText role="heading" variant="heading" numberOfLines={2} className="flex-1">
+      <AppText role="heading" variant="heading" numberOfLines={2} className="min-w-0 flex-1">
         {title}
       </AppText>
       {children}

@@ -16,6 +16,7 @@ import { useChosenDay } from "../activity/useChosenDay";
 import { AppText } from "../common/AppText";
 import { RowGroup } from "../common/RowGroup";
 import { SourceNotes } from "../verdict/SourceNotes";
+import { DayReasons } from "./DayReasons";
 import { HourTable } from "./HourTable";
 
 type SiteForecastProps = { outlook: Outlook; openOn: number | undefined };
@@ -32,6 +33,7 @@ export function SiteForecast({ outlook, openOn }: SiteForecastProps): ReactEleme
         {t("days.label")}
       </AppText>
       <DayStrip outlook={outlook} scores={scores} day={day} onPick={pickDay} />
+      <DayReasons outlook={outlook} day={day} />
       <RowGroup
         title={t("detail.tide", { day: onDay({ outlook, day }) })}
         footnote={sources.tide ? tideSourceText(sources.tide) : undefined}

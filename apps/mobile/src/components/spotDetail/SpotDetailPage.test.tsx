@@ -84,3 +84,11 @@ test("a spot deleted elsewhere leaves a way to its tab", async () => {
   await press("Go to Surf");
   expect(screen.getByRole("tab", { name: "Surf", selected: true })).toBeOnTheScreen();
 });
+
+test("a later day has reasons of its own", async () => {
+  await openDetail(serving(sampleForecast(({ day }) => (day === 1 ? { waveHeightM: 0.1 } : {}))));
+  expect(screen.queryByText("Fails")).toBeNull();
+  await press(/^Wed 11/, "radio");
+  expect(screen.getByText("Tomorrow at 06:00")).toBeOnTheScreen();
+  expect(screen.getByText("Fails")).toBeOnTheScreen();
+});

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import type { Spot } from "@packages/domain/spot/spot";
 
+import { watchNewSpot } from "../../alerts/alertSync";
 import type { ScreenProps } from "../../navigation/routes";
 import { useProfile } from "../../repositories/profileStore";
 import { saveSpot, useSpots } from "../../repositories/spotStore";
@@ -31,7 +32,9 @@ export function SpotFormPage({ route }: ScreenProps<"SpotForm">): ReactElement {
   const header = <BackHeader title={t(spotId ? "edit" : "add")} />;
 
   async function save(spot: Spot): Promise<void> {
-    if (await saveSpot(spot)) guard.leave();
+    if (!(await saveSpot(spot))) return;
+    if (!spotId) void watchNewSpot(spot.id);
+    guard.leave();
   }
 
   if (spotId && !saved) {

@@ -12,6 +12,7 @@ import {
 import { sampleSpot } from "@packages/domain/spot/test/sampleSpot";
 import { HOUR_MS, isoTime, MINUTE_MS } from "@packages/domain/time/durations";
 
+import { changeProfile } from "../../repositories/profileStore";
 import { saveSpot } from "../../repositories/spotStore";
 import { serving } from "../../test/forecastRoutes";
 import { fakeServer, relaunchApp, renderApp } from "../../test/renderApp";
@@ -123,7 +124,7 @@ test("a home coast far from home says where it is", async () => {
   const { now, routes } = serving(sampleForecast());
   const coast = { ...SAMPLE_COAST, lat: 32.25, distanceKm: 68.2 };
   await renderApp({ now, routes: { ...routes, "GET /coast": () => coast }, profile: SURFER });
-  expect(await screen.findByText(/nearest open shore, 68 km S of home/)).toBeOnTheScreen();
+  expect(await screen.findByText(/open shore 68 km S of home/)).toBeOnTheScreen();
 });
 
 test("coming back to the app moves Today on, and renews a forecast that is due", async () => {
@@ -172,4 +173,13 @@ test("a moved pin's forecast is dropped, even offline", async () => {
   await screen.findByText("No connection – retry");
   expect(screen.queryByText("Good")).toBeNull();
   expect((await AsyncStorage.getAllKeys()).filter((key) => key.includes(spot.id))).toEqual([]);
+});
+
+test("a home that is moved without a connection keeps its spots' cards", async () => {
+  await renderApp({ ...serving(sampleForecast()), profile: SURFER, spots: [sampleSpot()] });
+  await (await card("surf")).findByText("Good");
+  fakeServer({});
+  await act(() => changeProfile({ homeLat: 32.9 }));
+  await screen.findByText("No connection – retry");
+  await (await card("surf")).findByText("Good");
 });

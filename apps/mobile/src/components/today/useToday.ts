@@ -4,11 +4,11 @@ import { ACTIVITIES, type Activity } from "@packages/domain/activity/activity";
 import { type Answer, answerFor } from "@packages/domain/outlook/answer";
 import type { Outlook } from "@packages/domain/outlook/outlook";
 import { regionById } from "@packages/domain/region/region";
-import { homeCoastSite, sitesNearHome } from "@packages/domain/spot/site";
+import { homeCoastSite, isNearHome, sitesNearHome } from "@packages/domain/spot/site";
 import { dotted } from "@packages/i18n/wording/words";
 
 import type { ForecastStatus } from "../../forecast/forecastStatus";
-import { useHomeCoast } from "../../forecast/useHomeCoast";
+import { useHomeCoastState } from "../../forecast/useHomeCoast";
 import { useOutlooks } from "../../forecast/useOutlooks";
 import { useProfile } from "../../repositories/profileStore";
 import { useSpots } from "../../repositories/spotStore";
@@ -23,24 +23,30 @@ type Today = {
 };
 
 export function useToday(): Today {
-  const { favourites, regionId } = useProfile();
-  const coast = useHomeCoast();
+  const { favourites, regionId, homeLat, homeLon } = useProfile();
+  const { kept, trouble } = useHomeCoastState();
+  const coast = kept?.value;
+  const cannotFindCoast = trouble !== null;
   const spots = useSpots();
   const activities = useMemo(
     () => ACTIVITIES.filter((activity) => favourites.includes(activity)),
     [favourites],
   );
   const sites = useMemo(() => {
-    if (!coast) return [];
+    // Without a connection a new home has no coast yet, but the spots near it have forecasts.
+    if (!coast)
+      return cannotFindCoast
+        ? spots.filter((spot) => isNearHome(spot, { lat: homeLat, lon: homeLon }))
+        : [];
     // The first is for the tide chart, which is the home coast's whatever the spots are.
     return [
       homeCoastSite(coast, "beach"),
       ...activities.flatMap((activity) => sitesNearHome(spots, coast, activity)),
     ];
-  }, [coast, spots, activities]);
+  }, [coast, cannotFindCoast, homeLat, homeLon, spots, activities]);
   const { outlooks, status } = useOutlooks(sites);
 
-  const home = outlooks.find(({ site }) => site === sites[0]);
+  const home = coast && outlooks.find(({ site }) => site === sites[0]);
   const cards = activities.map((activity) => ({
     activity,
     answer: answerFor(

@@ -1,8 +1,11 @@
 import { type ReactElement, useContext } from "react";
 import { View } from "react-native";
 
-import type { GradedHour, Outlook } from "@packages/domain/outlook/outlook";
+import type { SiteHour } from "@packages/domain/outlook/answer";
+import type { Outlook } from "@packages/domain/outlook/outlook";
+import { isFleeting } from "@packages/domain/outlook/windows";
 import { HOUR_MS } from "@packages/domain/time/durations";
+import { isWorthGoing } from "@packages/domain/verdict/grade";
 
 import { usePalette } from "../../theme/usePalette";
 import { lookOf } from "./gradeLooks";
@@ -14,9 +17,12 @@ const BAR_HEIGHT = 18;
 const FIRST_HOUR = 6;
 const LAST_HOUR = 19;
 
-function HourBar({ hour, nowMs }: { hour: GradedHour; nowMs: number }): ReactElement {
+function HourBar({ outlook, hour }: SiteHour): ReactElement {
   const palette = usePalette();
-  const { fill, bar, height } = lookOf(hour);
+  const { nowMs } = outlook;
+  // The advice passes over such an hour, so it must not look like one to go for.
+  const isSoonCovered = hour.ms > nowMs && isWorthGoing(hour) && isFleeting(outlook, hour);
+  const { fill, bar, height } = lookOf(isSoonCovered ? { ...hour, verdict: "poor" } : hour);
   const fullOpacity = useContext(StaleContext) ? 0.55 : 1;
   const elapsed = (nowMs - hour.ms) / HOUR_MS;
   return (
@@ -51,7 +57,7 @@ export function HourStrip({ outlook, day }: { outlook: Outlook; day: number }): 
     <View aria-hidden>
       <View className="flex-row">
         {hours.map((hour) => (
-          <HourBar key={hour.ms} hour={hour} nowMs={outlook.nowMs} />
+          <HourBar key={hour.ms} outlook={outlook} hour={hour} />
         ))}
       </View>
       <HourAxis hours={hours} />

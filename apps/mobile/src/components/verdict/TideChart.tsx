@@ -46,6 +46,10 @@ export function TideChart({ outlook, span }: { outlook: Outlook; span: Span }): 
       const twin = all[index - 2];
       return { ...point, hasRoom: !twin || point.labelX - twin.labelX >= LABEL_WIDTH };
     });
+  // The line for now stops short of a label in its way: a high's is above the curve, a low's below.
+  const inTheWay = labelled
+    .filter(({ labelX }) => layout.now && Math.abs(labelX - layout.now.x) < LABEL_WIDTH / 2)
+    .map(({ turn }) => turn.type);
 
   return (
     <View
@@ -65,7 +69,8 @@ export function TideChart({ outlook, span }: { outlook: Outlook; span: Span }): 
             <Line
               x1={layout.now.x}
               x2={layout.now.x}
-              y2={CHART_HEIGHT}
+              y1={inTheWay.includes("high") ? layout.now.y : 0}
+              y2={inTheWay.includes("low") ? layout.now.y : CHART_HEIGHT}
               stroke={palette.accent}
               strokeWidth={1.5}
               opacity={0.55}
