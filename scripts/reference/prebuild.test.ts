@@ -56,3 +56,10 @@ it("asks iOS for approximate location, and only while in use", async () => {
     "NSLocationWhenInUseUsageDescription",
   ]);
 });
+
+it("opens on the app's own launch screen", async () => {
+  const styles = await read("android/app/src/main/res/values/styles.xml");
+  expect(styles).toContain('<item name="windowSplashScreenBackground">');
+  const files = await readdir(join(project, "ios"), { recursive: true });
+  expect(files).toContainEqual(expect.stringMatching(/SplashScreenLogo\.imageset\/.*\.png$/));
+});
