@@ -20,7 +20,7 @@ const EVENING_FROM_MINUTE = 18 * 60;
 type News =
   | { kind: "swell"; from: GradedHour; peakM: number; unsafeHour: GradedHour | null }
   | { kind: "visibility"; from: GradedHour; visibility: Visibility }
-  | { kind: "beach"; window: HourWindow }
+  | { kind: "beach"; window: HourWindow; unsafeHour: GradedHour | null }
   /** `hour` sets the day's score. */
   | { kind: "digest"; hour: GradedHour; unsafeHour: GradedHour | null };
 
@@ -55,12 +55,16 @@ function findVisibility(outlook: Outlook, { visMinM }: AlertPrefs): News | null 
   return null;
 }
 
+function firstUnsafeOn(outlook: Outlook, day: number): GradedHour | null {
+  return usableHoursOn(outlook, day).find(({ unsafe }) => unsafe) ?? null;
+}
+
 function findBeachWindow(outlook: Outlook): News | null {
   const tomorrow = outlook.timeline.clock.dayOf(outlook.nowMs) + 1;
-  const window = beachWindows(outlook).find(
-    ({ day, goodPart }) => day === tomorrow && goodPart,
-  )?.goodPart;
-  return window ? { kind: "beach", window } : null;
+  const [window] = beachWindows(outlook, ({ verdict }) => verdict === "good")
+    .filter(({ day }) => day === tomorrow)
+    .sort((a, b) => b.hours.length - a.hours.length);
+  return window ? { kind: "beach", window, unsafeHour: firstUnsafeOn(outlook, tomorrow) } : null;
 }
 
 const FINDERS: Record<AlertKind, (outlook: Outlook, prefs: AlertPrefs) => News | null> = {
@@ -99,8 +103,8 @@ function bestOfDay(outlooks: readonly Outlook[], daysAhead: number): Finding[] {
     isWorthGoing(best.hour) ||
     !outlooks.some((one) => hasGapsOn(one, one.timeline.clock.dayOf(one.nowMs) + daysAhead));
   if (!isSure) return [];
-  const hours = usableHoursOn(best.outlook, best.hour.conditions.day);
-  return [{ kind: "digest", ...best, unsafeHour: hours.find(({ unsafe }) => unsafe) ?? null }];
+  const unsafeHour = firstUnsafeOn(best.outlook, best.hour.conditions.day);
+  return [{ kind: "digest", ...best, unsafeHour }];
 }
 
 /** The favourite with the best day score, if any has one: today's, or tomorrow's once it is late. */

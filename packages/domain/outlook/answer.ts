@@ -2,6 +2,7 @@ import { HOUR_MS } from "../time/durations";
 import { isScored, isWorthGoing, meritOf } from "../verdict/grade";
 import { type Reason, whatWorsened } from "../verdict/reasons";
 import { type Hold, holdFrom } from "./hold";
+import { type Hazard, nextHazard } from "./nextHazard";
 import { byLocalDay, type GradedHour, isMostlyUnknown, type Outlook, reasonsAt } from "./outlook";
 import { goodWindows, type HourWindow, isFleeting } from "./windows";
 
@@ -20,8 +21,8 @@ export type Answer = SiteHour & {
   nextGood: (SiteHour & { window: HourWindow }) | null;
   /** For a poor hour: the first later marginal one, unless a good one comes sooner. */
   nextMarginal: SiteHour | null;
-  /** An unsafe hour that closely follows what is recommended, unless the hold ends with it. */
-  hazard: SiteHour | null;
+  /** What closely follows each time that is recommended, unless the hold ends with it. */
+  hazards: Hazard[];
   /** How far the search for a better hour could see. Null if no hour has a forecast. */
   searched: { days: number; untilMs: number } | null;
 };
@@ -86,24 +87,21 @@ function goodElsewhere(
     : undefined;
 }
 
-function hazardBy({ outlook, hour: from }: SiteHour, untilMs: number): SiteHour | undefined {
-  const hour = outlook.ahead.find(
-    ({ ms, unsafe, usable }) => unsafe && usable && ms > from.ms && ms <= untilMs,
-  );
-  return hour && { outlook, hour };
-}
-
-function hazardAhead(
-  chosen: SiteHour,
-  hold: Hold | null,
-  suggested: readonly (SiteHour | null)[],
-): SiteHour | null {
+function hazardsAfter(
+  { outlook, hour }: SiteHour,
+  { hold, nextGood, nextMarginal }: Pick<Answer, "hold" | "nextGood" | "nextMarginal">,
+): Hazard[] {
   const endsInHazard = hold?.ends === "worse" && hold.reason.standing === "unsafe";
-  const hazards = [
-    hold && !endsInHazard ? hazardBy(chosen, hold.untilMs + LINGER_MS) : undefined,
-    ...suggested.map((pick) => pick && hazardBy(pick, pick.hour.ms + TRIP_MS)),
-  ];
-  return hazards.find(Boolean) ?? null;
+  const onTrip = (pick: SiteHour, endMs = 0): Hazard | null =>
+    nextHazard(pick.outlook, pick.hour, Math.max(pick.hour.ms + TRIP_MS, endMs + LINGER_MS));
+  const isThatDay = nextGood?.window.day === hour.conditions.day;
+  return [
+    hold && !endsInHazard ? nextHazard(outlook, hour, hold.untilMs + LINGER_MS) : null,
+    nextMarginal && onTrip(nextMarginal),
+    nextGood && onTrip(nextGood, isThatDay ? nextGood.window.endMs : undefined),
+  ]
+    .filter((hazard) => hazard !== null)
+    .sort((a, b) => a.hour.ms - b.hour.ms);
 }
 
 /** Tide tables alone can rule an hour out, which is no forecast. */
@@ -135,7 +133,7 @@ export function answerFor(outlooks: readonly Outlook[]): Answer | null {
     hold,
     nextGood,
     nextMarginal,
-    hazard: hazardAhead(chosen, hold, [nextMarginal, nextGood]),
+    hazards: hazardsAfter(chosen, { hold, nextGood, nextMarginal }),
     searched: lastForecast
       ? {
           days: daysWithData(picks, outlook.timeline.clock.dayOf(outlook.nowMs)),

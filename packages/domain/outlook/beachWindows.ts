@@ -5,11 +5,9 @@ import type { GradedHour, Outlook } from "./outlook";
 import type { TideTurn } from "./timeline";
 import { goodWindows, type HourWindow, isFleeting, runsOf, windowOf } from "./windows";
 
-export type BeachWindow = HourWindow & {
-  low: TideTurn;
-  /** In a good window, the run of good hours that makes it so. */
-  goodPart: HourWindow | null;
-};
+const LEAST_HOURS = 2;
+
+export type BeachWindow = HourWindow & { low: TideTurn };
 
 /** Less a last hour that the tide takes at once, unless that is all there is. */
 function lastingHours(outlook: Outlook, hours: readonly GradedHour[]): number {
@@ -17,19 +15,20 @@ function lastingHours(outlook: Outlook, hours: readonly GradedHour[]): number {
 }
 
 /** An average alone would let one fine hour lift six wet ones, each capped at 69, into good. */
-function graded(outlook: Outlook, window: HourWindow, low: TideTurn): BeachWindow {
-  const half = lastingHours(outlook, window.hours) / 2;
-  const goodPart = goodWindows(outlook, window.hours).find(
-    ({ hours }) => lastingHours(outlook, hours) > half,
-  );
-  return goodPart && window.score >= GOOD_FROM
-    ? { ...window, low, goodPart }
-    : { ...window, low, goodPart: null, score: Math.min(window.score, GOOD_FROM - 1) };
+function scoreOf(outlook: Outlook, { hours, score }: HourWindow): number {
+  const length = lastingHours(outlook, hours);
+  const goodRuns = goodWindows(outlook, hours).map((run) => lastingHours(outlook, run.hours));
+  const isMostlyGood = goodRuns.reduce((sum, run) => sum + run, 0) > length / 2;
+  const holds = goodRuns.some((run) => run >= Math.min(LEAST_HOURS, length));
+  return isMostlyGood && holds ? score : Math.min(score, GOOD_FROM - 1);
 }
 
 /** Runs of two or more hours on the sand that hold or touch a low tide, less the hours gone by. */
-export function beachWindows(outlook: Outlook): BeachWindow[] {
-  return runsOf(outlook, outlook.hours, isWorthGoing).flatMap((run) => {
+export function beachWindows(
+  outlook: Outlook,
+  belongs: (hour: GradedHour) => boolean = isWorthGoing,
+): BeachWindow[] {
+  return runsOf(outlook, outlook.hours, belongs).flatMap((run) => {
     const low = outlook.timeline.tides.find(
       ({ type, ms }) =>
         type === "low" &&
@@ -39,7 +38,9 @@ export function beachWindows(outlook: Outlook): BeachWindow[] {
       outlook,
       run.filter(({ ms }) => ms + HOUR_MS > outlook.nowMs),
     );
-    return lastingHours(outlook, run) >= 2 && low && left ? graded(outlook, left, low) : [];
+    return lastingHours(outlook, run) >= LEAST_HOURS && low && left
+      ? { ...left, low, score: scoreOf(outlook, left) }
+      : [];
   });
 }
 

@@ -47,8 +47,9 @@ function asItIsNow(
   const hasFlooded =
     beachAccess(levelNow, site.maxTideM) === "covered" &&
     beachAccess(hour.readings.seaLevelM, site.maxTideM) !== "covered";
-  const light = timeline.daylight.find(({ endMs }) => timeline.clock.dayOf(endMs) === hour.day);
-  const isLightNow = !light || (light.startMs <= nowMs && nowMs <= light.endMs);
+  const isLightNow = timeline.daylight.some(
+    ({ startMs, endMs }) => startMs <= nowMs && nowMs <= endMs,
+  );
   return {
     ...hour,
     isLight: hour.isLight && isLightNow,

@@ -1,7 +1,7 @@
 import { type Forecast, NO_WEATHER, type Readings } from "../forecast/forecast";
 import { groupBy } from "../list/groupBy";
 import { moonPhaseAt } from "../moon/moon";
-import { HOUR_MS, startOfHour } from "../time/durations";
+import { DAY_MS, HOUR_MS, startOfHour } from "../time/durations";
 import { createLocalClock, type LocalClock } from "../time/localClock";
 import type { Conditions } from "../verdict/requirement";
 import { isRain, isThunder, mayBringThunder } from "../weather/weatherCode";
@@ -13,7 +13,7 @@ export type TimelineHour = Conditions & {
   /** The local day and hour that it begins in. */
   day: number;
   hourOfDay: number;
-  /** Its middle lies between civil dawn and dusk. Past the forecast's end, no hour is called dark. */
+  /** Its middle lies between civil dawn and dusk. */
   isLight: boolean;
 };
 
@@ -59,13 +59,22 @@ function scaleTideMovement(day: readonly TimelineHour[], fullFlow: number): void
   });
 }
 
-export function buildTimeline(forecast: Forecast, nowMs: number, days: number): Timeline {
-  const clock = createLocalClock(forecast.utcOffsets);
-  const today = clock.dayOf(nowMs);
-  const daylight = forecast.daylight.map(({ dawn, dusk }) => ({
+/** The last known day repeats past the forecast's end, so that a day without data is not dark. */
+function daylightUntil({ daylight }: Forecast, endMs: number): Span[] {
+  const spans = daylight.map(({ dawn, dusk }) => ({
     startMs: Date.parse(dawn),
     endMs: Date.parse(dusk),
   }));
+  for (let last = spans.at(-1); last && last.startMs + DAY_MS < endMs; last = spans.at(-1)) {
+    spans.push({ startMs: last.startMs + DAY_MS, endMs: last.endMs + DAY_MS });
+  }
+  return spans;
+}
+
+export function buildTimeline(forecast: Forecast, nowMs: number, days: number): Timeline {
+  const clock = createLocalClock(forecast.utcOffsets);
+  const today = clock.dayOf(nowMs);
+  const daylight = daylightUntil(forecast, clock.startOfDay(today + days));
   const lightByDay = groupBy(daylight, ({ endMs }) => clock.dayOf(endMs));
   const { weather } = forecast.sources;
   const lacksThunder = weather.kind === "model" && weather.lacksThunder === true;
@@ -98,9 +107,7 @@ export function buildTimeline(forecast: Forecast, nowMs: number, days: number): 
         ms,
         day,
         hourOfDay: Math.floor(clock.minuteOfDay(ms) / 60),
-        isLight: light
-          ? middleMs >= light.startMs && middleMs <= light.endMs
-          : readings === NO_READINGS,
+        isLight: light !== undefined && middleMs >= light.startMs && middleMs <= light.endMs,
         readings,
         rainedAtMs: index - lastRain <= RUNOFF_HOURS ? firstMs + lastRain * HOUR_MS : null,
         thunderHourBefore: isThunder(codeBefore),

@@ -249,24 +249,51 @@ describe("what lies just past the advice", () => {
   const stormFrom =
     (start, before) =>
     ({ day, hour }) =>
-      day === 0 && hour >= start ? { weatherCode: 95 } : before(hour);
+      day === 0 && hour >= start && hour < 16 ? { weatherCode: 95 } : before(hour);
 
   it("names a hazard that ends a lull", () => {
     const lull = (kmh) => stormFrom(13, (hour) => ({ windSpeedKmh: hour < 12 ? kmh : 5 }));
     expect(advice("beach", lull(60))).toBe(
-      "Unsafe: strong wind. Improves around 12:00. Unsafe from 13:00: thunderstorms possible",
+      "Unsafe: strong wind. Improves around 12:00. Unsafe 13:00–17:00: thunderstorms possible",
     );
     expect(advice("beach", lull(36))).toBe(
-      "Very windy. Good 12:00–13:00. Unsafe from 13:00: thunderstorms possible",
+      "Very windy. Good 12:00–13:00. Unsafe 13:00–17:00: thunderstorms possible",
     );
   });
 
   it("names a hazard up to two hours after a grade ends", () => {
     const drizzle = (hour) => ({ weatherCode: hour >= 12 ? 51 : 0 });
     expect(advice("beach", stormFrom(14, drizzle))).toBe(
-      "Until 12:00, then light rain starts. Unsafe from 14:00: thunderstorms possible",
+      "Until 12:00, then light rain starts. Unsafe 14:00–17:00: thunderstorms possible",
     );
     expect(advice("beach", stormFrom(15, drizzle))).toBe("Until 12:00, then light rain starts");
+  });
+
+  it("names a hazard at the end of a long window, or at closing time", () => {
+    const earlyWind = (hour) => ({ windSpeedKmh: hour < 9 ? 36 : 5 });
+    expect(advice("beach", stormFrom(13, earlyWind))).toContain("09:00–13:00. Unsafe 13:00–17:00");
+    const gale = ({ day, hour }) => ({ windSpeedKmh: day > 0 || hour >= 19 ? 70 : 5 });
+    expect(advice("beach", gale, { time: "17:20" })).toBe(
+      "Until 19:00. Unsafe from 19:00: strong wind",
+    );
+  });
+
+  it("gives each spot's hazard its spot, and one that they share none", () => {
+    const first = outlook(
+      "surf",
+      stormFrom(12, (hour) => (hour < 10 ? {} : CHOP)),
+      { site: { name: "Alpha" } },
+    );
+    const second = (start) =>
+      outlook(
+        "surf",
+        stormFrom(start, (hour) => (hour < 10 ? CHOP : {})),
+        { site: { id: "bravo", name: "Bravo" } },
+      );
+    expect(adviceOf(first, second(11))).toMatch(
+      /at Bravo\. Unsafe 11:00–17:00 at Bravo: thunder.*\. Unsafe 12:00–17:00 at Alpha: thunder/,
+    );
+    expect(adviceOf(first, second(12))).toMatch(/at Bravo\. Unsafe 12:00–17:00: [^.]*$/);
   });
 
   it("names the spot that takes over from a good one", () => {

@@ -1,9 +1,9 @@
 import type { Answer, SiteHour } from "@packages/domain/outlook/answer";
 import type { Hold } from "@packages/domain/outlook/hold";
-import { reasonsAt } from "@packages/domain/outlook/outlook";
 import type { Units } from "@packages/domain/units/units";
 
 import { translator } from "../translator";
+import { hazardTexts } from "./hazardText";
 import { gradeText, type Headline, headlineText, siteText } from "./headlineText";
 import { isInland, lackedText, reasonTexts, vantageOf } from "./reasonText";
 import { clockText, dayAndTimeText, momentText, spanText } from "./times";
@@ -115,16 +115,6 @@ function returnPhrases(answer: Answer): Phrase[] {
   return phrases;
 }
 
-function hazardPhrases(answer: Answer): Phrase[] {
-  const { hazard } = answer;
-  if (!hazard) return [];
-  const causes = reasonsAt(hazard.outlook.site, hazard.hour).flatMap(({ standing, cause }) =>
-    standing === "unsafe" && cause !== "noReading" ? say(`cause.${cause}.comes`) : [],
-  );
-  const text = say("next.hazard", { time: startText(hazard), hazards: causes.join(", ") });
-  return [{ text, stress: "hazard" }, ...elsewhere(hazard, answer)];
-}
-
 function adviceSentences(answer: Answer): Phrase[][] {
   const { outlook, hour, hold } = answer;
   const held = hold ? holdPhrases(hold, answer) : [];
@@ -142,7 +132,10 @@ function plain(sentence: readonly Phrase[]): string {
 
 export function answerText(answer: Answer, units: Units): AnswerText {
   const { outlook, hour, isNow } = answer;
-  const advice = [...adviceSentences(answer), hazardPhrases(answer)]
+  const advice = [
+    ...adviceSentences(answer),
+    ...hazardTexts(answer).map((text): Phrase[] => [{ text, stress: "hazard" }]),
+  ]
     .filter((sentence) => sentence.length > 0)
     .map((sentence, index, all) =>
       index < all.length - 1 ? [...sentence, { text: "." }] : sentence,

@@ -185,6 +185,15 @@ describe("a push", () => {
     expect(await pushesFor(beach, from("2025-06-11T00:00-07:00", { weatherCode: 51 }))).toEqual([]);
   });
 
+  it("names only the good hours of a beach's window, and a hazard that day", async () => {
+    const bodyWith = async (weatherCode) =>
+      (await pushesFor(beach, from("2025-06-11T13:00-07:00", { weatherCode })))[0][2];
+    expect(await bodyWith(51)).toMatch(/^Shores: good \d\d:00–13:00\.$/);
+    expect(await bodyWith(95)).toMatch(
+      /–13:00\. Unsafe: thunderstorms possible, from Wed 13:00\.$/,
+    );
+  });
+
   it("leaves a spot far from home out of the digest", async () => {
     const far = sampleSpot({ name: "Pipeline", lat: 21.66, lon: -158.05 });
     const spots = [far, sampleSpot({ id: "home", name: null })];

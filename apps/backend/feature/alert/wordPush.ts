@@ -58,8 +58,10 @@ function lineOf(finding: Finding, units: Units): string {
       const time = clock.format(finding.from.ms, DAY_AND_TIME);
       return t("line.visibility", { site, time, range: visibilityText(finding.visibility, units) });
     }
-    case "beach":
-      return t("line.beach", { site, window: spanText(finding.window, clock) });
+    case "beach": {
+      const line = t("line.beach", { site, window: spanText(finding.window, clock) });
+      return withHazard(line, outlook, finding.unsafeHour);
+    }
     case "digest": {
       const { hour } = finding;
       const score = String(hour.value);
@@ -76,7 +78,7 @@ function lineOf(finding: Finding, units: Units): string {
 }
 
 function isHazardous(finding: Finding): boolean {
-  return finding.kind === "swell" && finding.unsafeHour !== null;
+  return finding.kind !== "visibility" && finding.unsafeHour !== null;
 }
 
 /** Says what, where and when, for findings of one kind. Warnings come first, so none is cut off. */

@@ -112,12 +112,12 @@ export function syncAlerts(): Promise<void> {
 
 /** Someone whose alerts watch all their spots expects the same of a new one. Never rejects. */
 export async function watchNewSpot(id: string): Promise<void> {
+  const earlier = spotStore.read().filter((spot) => spot.id !== id);
   await inTurn(() =>
     alertStore.update((state) => {
       const { settings } = state;
-      if (!settings || !wantsPushes(settings)) return state;
-      const unwatched = spotStore.read().filter((spot) => !settings.spotIds.includes(spot.id));
-      if (unwatched.some((spot) => spot.id !== id) || unwatched.length === 0) return state;
+      if (!settings?.spotIds.length || settings.spotIds.includes(id)) return state;
+      if (!earlier.every((spot) => settings.spotIds.includes(spot.id))) return state;
       return { ...state, settings: { ...settings, spotIds: [...settings.spotIds, id] } };
     }),
   );

@@ -46,9 +46,7 @@ export function useOutlooks(sites: readonly Site[]): SiteOutlooks {
   const isOffline = useIsOffline();
   const coast = useHomeCoastState();
   const states = useKept(sites.map(forecastReply));
-  // No sites means that the home coast is not known yet.
-  const lacksCoast = sites.length === 0 || (!coast.kept && coast.trouble !== null);
-  const awaited = lacksCoast ? [{ kept: undefined, trouble: coast.trouble }, ...states] : states;
+  const awaited = coast.kept ? states : [{ kept: undefined, trouble: coast.trouble }, ...states];
   return {
     outlooks: sites.flatMap((site, index) => {
       const forecast = states[index]?.kept?.value;

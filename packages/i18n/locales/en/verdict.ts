@@ -103,6 +103,7 @@ export const verdict = {
     thenNoReading: ", then the {{reading}} is missing",
     thenNoData: ", where the forecast ends",
   },
+  hazard: { line: "Unsafe {{when}}{{where}}: {{causes}}", from: "from {{time}}" },
   next: {
     improves: "Improves around {{time}}",
     improvesToMarginal: ", but only to marginal",
@@ -110,7 +111,6 @@ export const verdict = {
     goodWindow: "Good {{window}}",
     goodFrom: "Good from {{time}}",
     atSite: " at {{name}}",
-    hazard: "Unsafe from {{time}}: {{hazards}}",
     noForecast: "No forecast to say when it improves",
     never: "Not in the next {{count}} days",
     neverInData: "Not before the forecast ends, {{time}}",

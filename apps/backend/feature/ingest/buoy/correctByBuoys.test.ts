@@ -135,3 +135,9 @@ test("a fixed station some way off may raise the wind, but not lower it", () => 
     }).hours[1].windSpeedKmh;
   expect([windWith(5), windWith(55)]).toEqual([45, 55]);
 });
+
+test("nor does it hide the gale that a farther buoy measures", () => {
+  const pier = { ...OFFSHORE, station: "PIER1", windSpeedKmh: 11 };
+  const buoy = { ...OFFSHORE, lon: -122.63, windSpeedKmh: 50 };
+  expect(corrected([pier, buoy]).hours[1].windSpeedKmh).toBe(50);
+});

@@ -45,9 +45,14 @@ export function placeStations(reports: BuoyReport[], coastline: Coastline): Stat
   });
 }
 
-function mayBeSheltered(report: BuoyReport, km: number, modelled: WeatherReadings): boolean {
-  const isCalmer = (report.windSpeedKmh ?? 0) < (modelled.windSpeedKmh ?? 0);
-  return isCalmer && km > LEE_KM && !BUOY_NUMBER.test(report.station);
+type Nearby = Station & { km: number };
+
+/** Passes over a fixed station some way off that reads less wind than the model or a buoy. */
+function outOfTheLee(stations: Nearby[], modelledKmh: number | null): Nearby[] {
+  const isBelieved = ({ report, km }: Nearby): boolean =>
+    km <= LEE_KM || BUOY_NUMBER.test(report.station);
+  const leastKmh = Math.max(modelledKmh ?? 0, stations.find(isBelieved)?.report.windSpeedKmh ?? 0);
+  return stations.filter((one) => isBelieved(one) || (one.report.windSpeedKmh ?? 0) >= leastKmh);
 }
 
 /** Brings `hours` into line with what nearby stations measure now, and names those stations. */
@@ -72,13 +77,12 @@ export function correctByBuoys(
 
   const origins = new Map<string, BuoyOrigin>();
   for (const measure of MEASURES) {
-    const nearest = nearby.find(
+    const fitting = nearby.filter(
       ({ report, water, km }) =>
-        km <= measure.reachKm &&
-        report[measure.needs] !== null &&
-        !(measure.name === "wind" && mayBeSheltered(report, km, modelled)) &&
-        isSameWater(waterfront, water),
+        km <= measure.reachKm && report[measure.needs] !== null && isSameWater(waterfront, water),
     );
+    const [nearest] =
+      measure.name === "wind" ? outOfTheLee(fitting, modelled.windSpeedKmh) : fitting;
     if (!nearest) continue;
     const { report, km } = nearest;
     const hourOfReport = Math.min(present, hourAt(report.observedAtMs));

@@ -111,7 +111,9 @@ test("a new spot is watched while all the others are", async () => {
       await watchNewSpot(id);
     });
   await openWithSwellOn();
+  await press("switch", "Swell alert");
   await add("second");
+  await press("switch", "Swell alert");
   await serverHolds({ spotIds: ["home", reef.id, "second"] });
   await press("switch", reef.name);
   await add("third");

@@ -8,7 +8,7 @@ import { homeCoastSite, isNearHome, sitesNearHome } from "@packages/domain/spot/
 import { dotted } from "@packages/i18n/wording/words";
 
 import type { ForecastStatus } from "../../forecast/forecastStatus";
-import { useHomeCoastState } from "../../forecast/useHomeCoast";
+import { useHomeCoast } from "../../forecast/useHomeCoast";
 import { useOutlooks } from "../../forecast/useOutlooks";
 import { useProfile } from "../../repositories/profileStore";
 import { useSpots } from "../../repositories/spotStore";
@@ -24,9 +24,7 @@ type Today = {
 
 export function useToday(): Today {
   const { favourites, regionId, homeLat, homeLon } = useProfile();
-  const { kept, trouble } = useHomeCoastState();
-  const coast = kept?.value;
-  const cannotFindCoast = trouble !== null;
+  const coast = useHomeCoast();
   const spots = useSpots();
   const activities = useMemo(
     () => ACTIVITIES.filter((activity) => favourites.includes(activity)),
@@ -34,19 +32,16 @@ export function useToday(): Today {
   );
   const sites = useMemo(() => {
     // Without a connection a new home has no coast yet, but the spots near it have forecasts.
-    if (!coast)
-      return cannotFindCoast
-        ? spots.filter((spot) => isNearHome(spot, { lat: homeLat, lon: homeLon }))
-        : [];
+    if (!coast) return spots.filter((spot) => isNearHome(spot, { lat: homeLat, lon: homeLon }));
     // The first is for the tide chart, which is the home coast's whatever the spots are.
     return [
       homeCoastSite(coast, "beach"),
       ...activities.flatMap((activity) => sitesNearHome(spots, coast, activity)),
     ];
-  }, [coast, cannotFindCoast, homeLat, homeLon, spots, activities]);
+  }, [coast, homeLat, homeLon, spots, activities]);
   const { outlooks, status } = useOutlooks(sites);
 
-  const home = coast && outlooks.find(({ site }) => site === sites[0]);
+  const home = coast ? outlooks.find(({ site }) => site === sites[0]) : undefined;
   const cards = activities.map((activity) => ({
     activity,
     answer: answerFor(
