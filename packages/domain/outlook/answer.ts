@@ -1,10 +1,10 @@
 import { HOUR_MS } from "../time/durations";
 import { isScored, isWorthGoing, meritOf } from "../verdict/grade";
 import { type Reason, whatWorsened } from "../verdict/reasons";
-import { type Hold, holdFrom } from "./hold";
+import { endsInHazard, type Hold, holdFrom } from "./hold";
 import { type Hazard, nextHazard } from "./nextHazard";
 import { byLocalDay, type GradedHour, isMostlyUnknown, type Outlook, reasonsAt } from "./outlook";
-import { goodWindows, type HourWindow, isFleeting } from "./windows";
+import { goodWindows, type HourWindow, isSoonCovered } from "./windows";
 
 /** An hour at a site. */
 export type SiteHour = { outlook: Outlook; hour: GradedHour };
@@ -40,7 +40,7 @@ function bestByHour(outlooks: readonly Outlook[]): SiteHour[] {
       if (!hour.usable) return;
       const rival = best[hoursAhead];
       if (rival && meritOf(hour) <= meritOf(rival.hour)) return;
-      if (hoursAhead > 0 && isWorthGoing(hour) && isFleeting(outlook, hour)) return;
+      if (isSoonCovered(outlook, hour)) return;
       best[hoursAhead] = { outlook, hour };
     });
   }
@@ -80,7 +80,7 @@ function goodElsewhere(
   hold: Hold | null,
   later: readonly SiteHour[],
 ): SiteHour | undefined {
-  if (hold?.ends !== "worse" || hold.reason.standing === "unsafe") return undefined;
+  if (hold?.ends !== "worse" || endsInHazard(hold)) return undefined;
   const next = later.find((pick) => pick.hour.verdict === "good" && pick.hour.ms >= hold.untilMs);
   return next?.outlook !== outlook && next?.hour.conditions.day === hour.conditions.day
     ? next
@@ -91,12 +91,11 @@ function hazardsAfter(
   { outlook, hour }: SiteHour,
   { hold, nextGood, nextMarginal }: Pick<Answer, "hold" | "nextGood" | "nextMarginal">,
 ): Hazard[] {
-  const endsInHazard = hold?.ends === "worse" && hold.reason.standing === "unsafe";
   const onTrip = (pick: SiteHour, endMs = 0): Hazard | null =>
     nextHazard(pick.outlook, pick.hour, Math.max(pick.hour.ms + TRIP_MS, endMs + LINGER_MS));
   const isThatDay = nextGood?.window.day === hour.conditions.day;
   return [
-    hold && !endsInHazard ? nextHazard(outlook, hour, hold.untilMs + LINGER_MS) : null,
+    hold && !endsInHazard(hold) ? nextHazard(outlook, hour, hold.untilMs + LINGER_MS) : null,
     nextMarginal && onTrip(nextMarginal),
     nextGood && onTrip(nextGood, isThatDay ? nextGood.window.endMs : undefined),
   ]

@@ -52,5 +52,5 @@ export function bestDayScores(calendar: Outlook, outlooks: readonly Outlook[]): 
 
 /** The good windows within a day. One that runs through midnight is cut there. */
 export function goodWindowsOn(outlook: Outlook, day: number): HourWindow[] {
-  return goodWindows({ ...outlook, ahead: usableHoursOn(outlook, day) });
+  return goodWindows(outlook, usableHoursOn(outlook, day));
 }

@@ -29,7 +29,7 @@ test("after dusk the day is dark, however clear the water", () => {
   expect(todaysTip(() => ({ waveHeightM: 0.2 }), at("19:50")).tip).toEqual({ kind: "dark" });
 });
 
-test("a clear afternoon ends at dusk, and warns of the morning's gale", () => {
+test("a clear afternoon begins after the morning's gale, and ends at dusk", () => {
   const { tip } = todaysTip(({ hour }) => ({ waveHeightM: 0.5, windSpeedKmh: hour < 13 ? 45 : 5 }));
   expect(tip).toEqual({
     kind: "clear",

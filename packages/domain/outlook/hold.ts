@@ -12,6 +12,10 @@ export type Hold = { untilMs: number } & (
   | { ends: "better" | "dusk" | "closing" | "data" }
 );
 
+export function endsInHazard(hold: Hold): boolean {
+  return hold.ends === "worse" && hold.reason.standing === "unsafe";
+}
+
 function coveredReason(
   { site, timeline }: Outlook,
   { conditions }: GradedHour,

@@ -167,6 +167,7 @@ describe("windows", () => {
       startMs: at("09:00"),
       low: { ms: at("12:00") },
     });
+    expect(window.score).toBeGreaterThanOrEqual(70);
     expect(Math.abs(window.endMs - at("15:47"))).toBeLessThanOrEqual(MINUTE_MS);
   });
 

@@ -1,4 +1,5 @@
 import { HOUR_MS, startOfHour } from "../time/durations";
+import { isWorthGoing } from "../verdict/grade";
 import type { GradedHour, Outlook } from "./outlook";
 import { floodsAt } from "./seaLevel";
 import type { Span } from "./timeline";
@@ -25,6 +26,11 @@ export function endOfUse(outlook: Outlook, hour: GradedHour): number {
 /** The tide takes the beach too soon into the hour for it to be worth a trip. */
 export function isFleeting(outlook: Outlook, hour: GradedHour): boolean {
   return endOfUse(outlook, hour) < hour.ms + HOUR_MS / 2;
+}
+
+/** A later hour that would be worth going for, but for the tide. It is never suggested. */
+export function isSoonCovered(outlook: Outlook, hour: GradedHour): boolean {
+  return hour.ms > outlook.nowMs && isWorthGoing(hour) && isFleeting(outlook, hour);
 }
 
 /** The unbroken runs of usable hours that belong. A flood ends a run. */

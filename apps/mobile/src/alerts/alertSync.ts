@@ -42,14 +42,18 @@ export function causeOf(error: unknown): string {
   return error instanceof ServerTrouble ? error.message : translator.t("alerts:sync.storage");
 }
 
-async function sendSettings(identity: Identity, settings: AlertSettings | null): Promise<void> {
+async function sendSettings(
+  identity: Identity,
+  settings: AlertSettings | null,
+  { evenIfSame = false } = {},
+): Promise<void> {
   const json = settings && {
     ...(await prefsForServer(settings)),
     pushToken: await push.getToken(),
   };
   const acceptedPrefs = JSON.stringify(json);
   const state = alertStore.read();
-  if (!state.unconfirmed && state.acceptedPrefs === acceptedPrefs) return;
+  if (!evenIfSame && !state.unconfirmed && state.acceptedPrefs === acceptedPrefs) return;
 
   await saveAlertState(IN_DOUBT);
   const signed = signedBy(identity);
@@ -129,11 +133,9 @@ export function changeAlerts(change: SettingsChange): Promise<void> {
   const changed = (): AlertSettings | null => change(alertStore.read().settings);
   return inTurn(async () => {
     try {
-      await whenLinked(push.getToken, async (identity) => {
-        // What the user asks for is sent even if it seems to be there already.
-        await saveAlertState(IN_DOUBT);
-        await sendSettings(identity, changed());
-      });
+      await whenLinked(push.getToken, (identity) =>
+        sendSettings(identity, changed(), { evenIfSame: true }),
+      );
       void syncAlerts();
     } catch (error) {
       const isSlow = error instanceof ServerTrouble && error.kind === "timeout";

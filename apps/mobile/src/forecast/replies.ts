@@ -17,6 +17,11 @@ const COAST_LASTS_MS = 7 * DAY_MS;
 
 export type Pin = Position & { id: string };
 
+/** Absolute, so that setting the phone's clock back cannot freeze a reply. */
+function ageMs(fetchedAtMs: number, nowMs: number): number {
+  return Math.abs(nowMs - fetchedAtMs);
+}
+
 export function homePin({ lat, lon }: Coast): Pin {
   return { id: HOME_COAST_ID, lat, lon };
 }
@@ -27,7 +32,7 @@ export function coastReply({ homeLat, homeLon }: Profile): KeptReply<Coast> {
   return {
     key: `coast/${query.lat},${query.lon}`,
     request: () => askServer((api) => api.coast.$get({ query }), coastSchema),
-    isDue: ({ fetchedAtMs }, nowMs) => Math.abs(nowMs - fetchedAtMs) >= COAST_LASTS_MS,
+    isDue: ({ fetchedAtMs }, nowMs) => ageMs(fetchedAtMs, nowMs) >= COAST_LASTS_MS,
     storedAs: coastSchema,
   };
 }
@@ -47,10 +52,8 @@ export function forecastReply({ id, lat, lon }: Pin): KeptReply<Forecast> {
       }
       return forecast;
     },
-    // The absolute age, so that setting the phone's clock back cannot freeze the forecast.
     isDue: ({ value, fetchedAtMs }, nowMs) =>
-      value.sources.weather.kind === "preparing" ||
-      Math.abs(nowMs - fetchedAtMs) >= ASK_AGAIN_AFTER_MS,
+      value.sources.weather.kind === "preparing" || ageMs(fetchedAtMs, nowMs) >= ASK_AGAIN_AFTER_MS,
     storedAs: packedForecast,
   };
 }

@@ -77,12 +77,12 @@ export function correctByBuoys(
 
   const origins = new Map<string, BuoyOrigin>();
   for (const measure of MEASURES) {
-    const fitting = nearby.filter(
-      ({ report, water, km }) =>
-        km <= measure.reachKm && report[measure.needs] !== null && isSameWater(waterfront, water),
-    );
-    const [nearest] =
-      measure.name === "wind" ? outOfTheLee(fitting, modelled.windSpeedKmh) : fitting;
+    const fits = ({ report, water, km }: Nearby): boolean =>
+      km <= measure.reachKm && report[measure.needs] !== null && isSameWater(waterfront, water);
+    const nearest =
+      measure.name === "wind"
+        ? outOfTheLee(nearby.filter(fits), modelled.windSpeedKmh)[0]
+        : nearby.find(fits);
     if (!nearest) continue;
     const { report, km } = nearest;
     const hourOfReport = Math.min(present, hourAt(report.observedAtMs));

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { accessSpans } from "@packages/domain/outlook/accessSpans";
-import { beachWindows, rankBeachDays } from "@packages/domain/outlook/beachWindows";
+import { rankBeachDays } from "@packages/domain/outlook/beachWindows";
 import { hasGapsOn } from "@packages/domain/outlook/dayPicks";
 import { tideLimitText } from "@packages/i18n/wording/factorText";
 import { heightText } from "@packages/i18n/wording/measures";
@@ -26,8 +26,9 @@ export function BeachSections({ outlook, day }: SiteDayProps): ReactElement {
   const { clock, tides } = timeline;
   if (tides.length === 0) return <Notice message={t("verdict:noTide")} />;
   const when = { day: onDay({ outlook, day }) };
-  const windows = beachWindows(outlook).filter((window) => window.day === day);
-  const ranking = rankBeachDays(outlook).slice(0, RANKED_DAYS);
+  const beachDays = rankBeachDays(outlook);
+  const windows = beachDays.find((ranked) => ranked.day === day)?.windows ?? [];
+  const ranking = beachDays.slice(0, RANKED_DAYS);
   const hasGaps = hasGapsOn(outlook, day);
   const limit = tideLimitText(site, units);
   return (

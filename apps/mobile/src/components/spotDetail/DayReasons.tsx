@@ -1,20 +1,21 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { dayScoreOn, tellingHour } from "@packages/domain/outlook/dayPicks";
+import { type SiteDay, tellingHour } from "@packages/domain/outlook/dayPicks";
 import { clockText } from "@packages/i18n/wording/times";
 
-import { dayName, type SiteDayProps } from "../activity/dayText";
+import { dayName } from "../activity/dayText";
 import { ScoredTitle } from "../activity/ScoredTitle";
 import { Card } from "../common/Card";
 import { FactorList } from "../verdict/FactorList";
 
 /** Why a later day has its score. The verdict above it explains the present. */
-export function DayReasons({ outlook, day }: SiteDayProps): ReactElement | null {
+export function DayReasons({ outlook, score }: SiteDay): ReactElement | null {
   const { t } = useTranslation("activity");
+  const { day } = score;
   const nextUsable = outlook.ahead.find(({ usable }) => usable);
   if (day === nextUsable?.conditions.day) return null;
-  const hour = tellingHour(outlook, dayScoreOn(outlook, day));
+  const hour = tellingHour(outlook, score);
   if (!hour) return null;
   const time = clockText(hour.ms, outlook.timeline.clock);
   return (

@@ -26,6 +26,7 @@ export function SiteForecast({ outlook, openOn }: SiteForecastProps): ReactEleme
   const { units } = useProfile();
   const [day, pickDay] = useChosenDay(outlook, openOn);
   const scores = useMemo(() => dayScores(outlook), [outlook]);
+  const score = scores.find((known) => known.day === day);
   const { clock, tides, sources } = outlook.timeline;
   return (
     <>
@@ -33,7 +34,7 @@ export function SiteForecast({ outlook, openOn }: SiteForecastProps): ReactEleme
         {t("days.label")}
       </AppText>
       <DayStrip outlook={outlook} scores={scores} day={day} onPick={pickDay} />
-      <DayReasons outlook={outlook} day={day} />
+      {score && <DayReasons outlook={outlook} score={score} />}
       <RowGroup
         title={t("detail.tide", { day: onDay({ outlook, day }) })}
         footnote={sources.tide ? tideSourceText(sources.tide) : undefined}

@@ -3,9 +3,8 @@ import { View } from "react-native";
 
 import type { SiteHour } from "@packages/domain/outlook/answer";
 import type { Outlook } from "@packages/domain/outlook/outlook";
-import { isFleeting } from "@packages/domain/outlook/windows";
+import { isSoonCovered } from "@packages/domain/outlook/windows";
 import { HOUR_MS } from "@packages/domain/time/durations";
-import { isWorthGoing } from "@packages/domain/verdict/grade";
 
 import { usePalette } from "../../theme/usePalette";
 import { lookOf } from "./gradeLooks";
@@ -19,12 +18,12 @@ const LAST_HOUR = 19;
 
 function HourBar({ outlook, hour }: SiteHour): ReactElement {
   const palette = usePalette();
-  const { nowMs } = outlook;
   // The advice passes over such an hour, so it must not look like one to go for.
-  const isSoonCovered = hour.ms > nowMs && isWorthGoing(hour) && isFleeting(outlook, hour);
-  const { fill, bar, height } = lookOf(isSoonCovered ? { ...hour, verdict: "poor" } : hour);
+  const { fill, bar, height } = lookOf(
+    isSoonCovered(outlook, hour) ? { ...hour, verdict: "poor" } : hour,
+  );
   const fullOpacity = useContext(StaleContext) ? 0.55 : 1;
-  const elapsed = (nowMs - hour.ms) / HOUR_MS;
+  const elapsed = (outlook.nowMs - hour.ms) / HOUR_MS;
   return (
     <View className="flex-1 justify-end px-px" style={{ height: BAR_HEIGHT }}>
       <View
